@@ -1,0 +1,66 @@
+import { createDatabase } from './database';
+import { createDocuments } from './documents';
+import { createFileSystem } from './fileSystem';
+import { createHaptics } from './haptics';
+import { createKeyValueStore } from './keyValueStore';
+import { createLinking } from './linking';
+import { createLocale } from './locale';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { createShare } from './share';
+import { createSplash } from './splash';
+import { TimePicker } from './TimePicker';
+
+/**
+ * Creates in-memory services with the interface of `createDeviceServices`.
+ *
+ * @param options.SQL The initialized sql.js module.
+ * @param options.bundledContent `{ readText(name), getUri(name) }` for the files in content/.
+ * @param [options.databaseBytes] A result of `services.exportDatabase()`.
+ * @param [options.fileSystemState] A result of `services.fileSystem.exportState()`.
+ * @param [options.notificationsState] A result of `services.notifications.exportState()`.
+ * @param [options.createFileUri] Maps `(path, base64)` to a URI; the default uses `file://`.
+ * @param [options.onChange] Receives 'database', 'fileSystem', 'notifications' or 'share'.
+ */
+export function createStandInServices({
+  SQL,
+  bundledContent,
+  databaseBytes,
+  fileSystemState,
+  notificationsState,
+  createFileUri,
+  onChange,
+}) {
+  const { openDatabase, exportDatabase } = createDatabase({
+    SQL,
+    bytes: databaseBytes,
+    onChange: () => onChange?.('database'),
+  });
+  const fileSystem = createFileSystem({
+    bundledContent,
+    state: fileSystemState,
+    createFileUri,
+    onChange: () => onChange?.('fileSystem'),
+  });
+
+  return {
+    openDatabase,
+    exportDatabase,
+    keyValueStore: createKeyValueStore(),
+    fileSystem,
+    contentSource: null,
+    notifications: createNotifications({
+      state: notificationsState,
+      onChange: () => onChange?.('notifications'),
+    }),
+    share: createShare({ fileSystem, onChange: () => onChange?.('share') }),
+    documents: createDocuments(),
+    network: createNetwork(),
+    haptics: createHaptics(),
+    linking: createLinking(),
+    splash: createSplash(),
+    locale: createLocale(),
+    TimePicker,
+    timePickerPresentation: 'inline',
+  };
+}
