@@ -20,7 +20,8 @@ import { TimePicker } from './TimePicker';
  * @param [options.fileSystemState] A result of `services.fileSystem.exportState()`.
  * @param [options.notificationsState] A result of `services.notifications.exportState()`.
  * @param [options.createFileUri] Maps `(path, base64)` to a URI; the default uses `file://`.
- * @param [options.onChange] Receives 'database', 'fileSystem', 'notifications' or 'share'.
+ * @param [options.onChange] Receives the name of the service that changed: 'database',
+ *   'fileSystem', 'notifications', 'share' or 'linking'.
  */
 export function createStandInServices({
   SQL,
@@ -57,7 +58,7 @@ export function createStandInServices({
     documents: createDocuments(),
     network: createNetwork(),
     haptics: createHaptics(),
-    linking: createLinking(),
+    linking: createLinking({ onChange: () => onChange?.('linking') }),
     splash: createSplash(),
     locale: createLocale(),
     TimePicker,

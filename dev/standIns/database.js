@@ -48,7 +48,7 @@ export function createDatabase({ SQL, bytes, onChange }) {
     return { execute };
   }
 
-  /** Returns the bytes of the database file. An open transaction is rolled back. */
+  /** Returns the bytes of the database file. Throws while a write transaction is open. */
   function exportDatabase() {
     if (database === null) {
       return bytes;

@@ -1,4 +1,4 @@
-export function createLinking() {
+export function createLinking({ onChange } = {}) {
   const openedUrls = [];
   let isMailAppInstalled = true;
 
@@ -14,6 +14,7 @@ export function createLinking() {
         throw new Error(`No installed app handles the url ${url}`);
       }
       openedUrls.push(url);
+      onChange?.();
     },
 
     setMailAppInstalled(isInstalled) {
