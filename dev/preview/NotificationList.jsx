@@ -1,0 +1,17 @@
+import { format } from 'date-fns/format';
+
+export function NotificationList({ triggers, actionLabel, onAction }) {
+  return (
+    <ul>
+      {triggers.map(({ id, timestamp, title, body }) => (
+        <li key={id} title={body}>
+          <div>
+            {title}
+            <p>{format(timestamp, 'EEE d MMM, HH:mm')}</p>
+          </div>
+          <button onClick={() => onAction(id)}>{actionLabel}</button>
+        </li>
+      ))}
+    </ul>
+  );
+}
