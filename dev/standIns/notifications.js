@@ -26,8 +26,8 @@ function assertTrigger({ id, timestamp, title, body, habitId }) {
   assertString('title', title);
   assertString('body', body);
   assertString('habitId', habitId);
-  if (id === '') {
-    throw new Error('id must not be empty');
+  if (id === '' || body === '') {
+    throw new Error('id and body must not be empty');
   }
   if (!Number.isFinite(timestamp) || timestamp <= Date.now()) {
     throw new RangeError(`timestamp must be a future time in milliseconds, received ${timestamp}`);
