@@ -27,3 +27,14 @@ textarea {
 img {
   -webkit-user-drag: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* A covered screen keeps its layout and scroll position on a phone. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -32,7 +32,7 @@ export function createStandInServices({
   createFileUri,
   onChange,
 }) {
-  const { openDatabase, exportDatabase } = createDatabase({
+  const databaseServices = createDatabase({
     SQL,
     bytes: databaseBytes,
     onChange: () => onChange?.('database'),
@@ -45,8 +45,7 @@ export function createStandInServices({
   });
 
   return {
-    openDatabase,
-    exportDatabase,
+    ...databaseServices,
     keyValueStore: createKeyValueStore(),
     fileSystem,
     contentSource: null,

@@ -1,5 +1,6 @@
 // export() reopens the sql.js connection, which resets these pragmas.
 const CONNECTION_PRAGMAS = ['foreign_keys', 'max_page_count', 'query_only'];
+const GROWTH_PATTERN = /^\s*(CREATE|INSERT|UPDATE)\b/i;
 const SELECT_PATTERN = /^\s*SELECT\b/i;
 
 function assertBindable(value, index) {
@@ -30,8 +31,12 @@ function executeStatement(database, sql, parameters) {
 
 export function createDatabase({ SQL, bytes, onChange }) {
   let database = null;
+  let isFull = false;
 
   function execute(sql, parameters = []) {
+    if (isFull && GROWTH_PATTERN.test(sql)) {
+      throw new Error('database or disk is full');
+    }
     const rows = executeStatement(database, sql, parameters);
     if (!SELECT_PATTERN.test(sql)) {
       onChange?.();
@@ -62,5 +67,10 @@ export function createDatabase({ SQL, bytes, onChange }) {
     return exportedBytes;
   }
 
-  return { openDatabase, exportDatabase };
+  /** While full, each statement that could grow the file fails with SQLite's message. */
+  function setDatabaseFull(value) {
+    isFull = value;
+  }
+
+  return { openDatabase, exportDatabase, setDatabaseFull };
 }

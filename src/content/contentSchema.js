@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { BUILT_IN_CONTEXTS } from '../domain/challengeContexts.js';
 import { HABIT_IDS } from '../domain/habitIds.js';
+import { REMINDERS_TOPIC_ID, SELF_ASSESSMENT_TOPIC_ID } from '../domain/sortTopicIds.js';
 
 const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
 const idSchema = v.pipe(v.string(), v.regex(/^[a-z0-9-]+$/));
@@ -59,8 +60,8 @@ const sortTopicsSchema = v.pipe(
     leftLabel: textSchema,
     rightLabel: textSchema,
   }),
-  requireTopic('self-assessment', 'selfAssessment'),
-  requireTopic('reminders', 'reminders'),
+  requireTopic(SELF_ASSESSMENT_TOPIC_ID, 'selfAssessment'),
+  requireTopic(REMINDERS_TOPIC_ID, 'reminders'),
 );
 
 const ideasSchema = createRecordListSchema({

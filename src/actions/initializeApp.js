@@ -1,0 +1,27 @@
+import { loadContent } from '../content/loadContent';
+import { openMigratedDatabase } from '../storage/database';
+import { createSettings } from '../storage/settings';
+
+// Android can run the background notification handler in the same runtime as the interface.
+// Both must then share one connection and one settings store.
+const appPromisesByServices = new WeakMap();
+
+async function openApp(services) {
+  const settings = createSettings(services.keyValueStore);
+  const database = openMigratedDatabase(services);
+  const content = await loadContent({ services, settings });
+  return { services, settings, database, content };
+}
+
+/** Resolves to the `app` object that actions take. A failed attempt can be retried. */
+export async function initializeApp(services) {
+  if (!appPromisesByServices.has(services)) {
+    appPromisesByServices.set(services, openApp(services));
+  }
+  try {
+    return await appPromisesByServices.get(services);
+  } catch (error) {
+    appPromisesByServices.delete(services);
+    throw error;
+  }
+}

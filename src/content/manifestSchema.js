@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+
+export const MANIFEST_FILE_NAME = 'manifest.json';
+export const CONTENT_SCHEMA_VERSION = 1;
+
+const MAX_FILE_COUNT = 500;
+
+const fileSchema = v.object({
+  name: v.pipe(v.string(), v.regex(/^(images\/)?[a-z0-9-]+\.(json|png)$/)),
+  hash: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
+});
+
+export const manifestSchema = v.object({
+  schemaVersion: v.literal(CONTENT_SCHEMA_VERSION),
+  version: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  files: v.pipe(
+    v.array(fileSchema),
+    v.maxLength(MAX_FILE_COUNT),
+    v.check(
+      files => new Set(files.map(file => file.name)).size === files.length,
+      'File names must be unique',
+    ),
+  ),
+});

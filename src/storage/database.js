@@ -1,0 +1,62 @@
+import { migrateDatabase } from './migrateDatabase';
+
+/** Adds transactions and change notification to a synchronous SQLite connection. */
+export function createDatabase(connection) {
+  const listeners = new Set();
+  let revision = 0;
+  let isInTransaction = false;
+
+  function rollBackTransaction() {
+    try {
+      connection.execute('ROLLBACK');
+    } catch {
+      // On a full disk SQLite has already rolled back. The caller needs the original error.
+    }
+  }
+
+  function commitOperation(operation) {
+    connection.execute('BEGIN IMMEDIATE');
+    isInTransaction = true;
+    try {
+      const result = operation();
+      connection.execute('COMMIT');
+      return result;
+    } catch (error) {
+      rollBackTransaction();
+      throw error;
+    } finally {
+      isInTransaction = false;
+    }
+  }
+
+  return {
+    execute: (sql, parameters) => connection.execute(sql, parameters),
+    getRow: (sql, parameters) => connection.execute(sql, parameters)[0] ?? null,
+
+    /** Runs a synchronous operation atomically. A nested call joins the outer transaction. */
+    runTransaction(operation) {
+      if (isInTransaction) {
+        return operation();
+      }
+      const result = commitOperation(operation);
+      revision += 1;
+      listeners.forEach(listener => listener());
+      return result;
+    },
+
+    getRevision: () => revision,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export function openMigratedDatabase(services) {
+  const database = createDatabase(services.openDatabase());
+  // SQLite disables foreign keys on every new connection.
+  database.execute('PRAGMA foreign_keys = ON');
+  migrateDatabase(database);
+  return database;
+}
