@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeLengthProblem } from '../localization/describeLengthProblem';
+import { formatNumber } from '../localization/formatNumber';
+import { AppText } from './AppText';
+
+/** `limit` is an entry of FIELD_LIMITS. `errorMessage` replaces the message about length. */
+export function CharacterCounter({ characterCount, limit, errorMessage }) {
+  const { t } = useTranslation();
+  const color = errorMessage || characterCount > limit.max ? 'error' : 'foreground-muted';
+  const lengthMessage = characterCount > 0 ? describeLengthProblem(characterCount, limit) : null;
+  return (
+    <View className="flex-row gap-3 px-1">
+      <AppText variant="caption" color={color} className="flex-1" aria-live="polite">
+        {errorMessage ?? lengthMessage}
+      </AppText>
+      <AppText variant="caption" color={color}>
+        {t('common.counter.count', {
+          characterCount: formatNumber(characterCount),
+          max: formatNumber(limit.max),
+        })}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { describeWriteError } from '../localization/describeWriteError';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+/** Renders nothing while `error` is null. Pass `onRetry` where no Save button can retry. */
+export function SaveErrorBanner({ error, onRetry }) {
+  const { t } = useTranslation();
+  const title = t('common.writeError.notSaved');
+  const cause = error && describeWriteError(error);
+
+  useEffect(() => {
+    if (cause) {
+      AccessibilityInfo.announceForAccessibility(`${title}. ${cause}`);
+    }
+  }, [title, cause]);
+
+  if (!cause) {
+    return null;
+  }
+  return (
+    <View
+      role="alert"
+      className="flex-row items-center gap-3 rounded-card bg-error-container px-4 py-2.5"
+    >
+      <Icon icon={faTriangleExclamation} color="error" />
+      <View className="flex-1">
+        <AppText variant="secondary" weight="bold" color="error" maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+          {cause}
+        </AppText>
+      </View>
+      {onRetry && <Button label={t('common.tryAgain')} variant="plain" onPress={onRetry} />}
+    </View>
+  );
+}
