@@ -1,0 +1,13 @@
+import './global.css';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createDeviceServices } from './src/device/createDeviceServices';
+
+const services = createDeviceServices();
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

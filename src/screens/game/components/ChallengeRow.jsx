@@ -1,0 +1,46 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Chevron } from '../../../components/Chevron';
+import { HabitStrip } from '../../../components/HabitStrip';
+import { IconButton } from '../../../components/IconButton';
+
+const MAX_THUMBNAIL_COUNT = 5;
+
+export function ChallengeRow({ challenge, roundSummary, onPress, onEdit }) {
+  const { t } = useTranslation();
+  return (
+    <View className="justify-center">
+      <Card
+        className={`flex-row items-center gap-2 py-3.5 pl-4 ${challenge.isCustom ? 'pr-12' : 'pr-3'}`}
+        onPress={onPress}
+      >
+        <View className="flex-1 gap-2">
+          <AppText variant="label">{challenge.text}</AppText>
+          {roundSummary && (
+            <HabitStrip habitIds={roundSummary.habitIds.slice(0, MAX_THUMBNAIL_COUNT)}>
+              <AppText variant="caption" color="foreground-muted" className="pl-1">
+                {t('game.setup.answerCount', { count: roundSummary.roundCount })}
+              </AppText>
+            </HabitStrip>
+          )}
+        </View>
+        {!challenge.isCustom && <Chevron />}
+      </Card>
+      {/* A sibling of the card, because screen readers cannot reach a button inside a button. */}
+      {challenge.isCustom && (
+        <View className="absolute right-1">
+          <IconButton
+            label={t('game.setup.editChallenge', { text: challenge.text })}
+            icon={faPen}
+            size={16}
+            color="primary"
+            onPress={onEdit}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { formatWeekdayAndDate } from '../../../localization/formatDate';
+
+export function HomeHeader({ today }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-2 pt-3">
+      <View className="flex-1">
+        <AppText variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.3}>
+          {formatWeekdayAndDate(today)}
+        </AppText>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.15}>
+          {t('common.appName')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
