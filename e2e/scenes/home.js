@@ -1,0 +1,1 @@
+export const scenes = [{ name: 'home-empty' }, { name: 'home', parameters: { fixture: 'sample' } }];
