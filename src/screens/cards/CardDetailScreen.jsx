@@ -1,7 +1,12 @@
+import { faArrowsSpin } from '@fortawesome/free-solid-svg-icons/faArrowsSpin';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faLightbulb } from '@fortawesome/free-solid-svg-icons/faLightbulb';
+import { faPenToSquare } from '@fortawesome/free-solid-svg-icons/faPenToSquare';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { PageDots } from '../../components/PageDots';
 import { Pager } from '../../components/Pager';
@@ -17,6 +22,8 @@ export function CardDetailScreen({ navigation, route }) {
   const habit = habitsById[route.params.habitId];
   const selectedIndex = habits.indexOf(habit);
 
+  const openForHabit = routeName => navigation.navigate(routeName, { habitId: habit.id });
+
   function selectIndex(index) {
     const { id, title, order } = habits[index];
     navigation.setParams({ habitId: id });
@@ -30,6 +37,24 @@ export function CardDetailScreen({ navigation, route }) {
       title={t('cards.position', { order: habit.order, total: habits.length })}
       layout="fixed"
       width="full"
+      actions={[
+        { label: t('cards.ideas'), icon: faLightbulb, onPress: () => openForHabit('Ideas') },
+      ]}
+      footer={
+        <ButtonRow>
+          <Button
+            label={t('cards.practise')}
+            icon={faArrowsSpin}
+            variant="secondary"
+            onPress={() => openForHabit('Practice')}
+          />
+          <Button
+            label={t('cards.addNote')}
+            icon={faPenToSquare}
+            onPress={() => openForHabit('NoteEditor')}
+          />
+        </ButtonRow>
+      }
     >
       <Pager
         pageCount={habits.length}
