@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+import { FIELD_LIMITS } from '../constants/fieldLimits';
+import { CHALLENGE_CONTEXTS } from '../domain/challengeContexts';
+import { HABIT_IDS } from '../domain/habitIds';
+import { isWithinLimit } from '../domain/text';
+
+const idSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/));
+const habitIdSchema = v.picklist(HABIT_IDS);
+
+// Timestamps are compared as text, which is correct only for the output of toISOString.
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(timestamp => new Date(timestamp).toJSON() === timestamp),
+);
+
+export function areDistinct(values) {
+  return new Set(values).size === values.length;
+}
+
+function createTextSchema(limit) {
+  return v.pipe(
+    v.string(),
+    v.check(text => isWithinLimit(text, limit)),
+  );
+}
+
+function createRecordSchema(entries) {
+  return v.object({
+    id: idSchema,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    ...entries,
+  });
+}
+
+export const challengeSchema = createRecordSchema({
+  context: v.picklist(CHALLENGE_CONTEXTS),
+  text: createTextSchema(FIELD_LIMITS.challengeText),
+});
+
+export const gameRoundSchema = createRecordSchema({
+  challengeId: idSchema,
+  challengeText: v.string(),
+  habitId: habitIdSchema,
+  answer: createTextSchema(FIELD_LIMITS.answer),
+});
+
+export const noteSchema = createRecordSchema({
+  habitId: habitIdSchema,
+  title: createTextSchema(FIELD_LIMITS.noteTitle),
+  body: createTextSchema(FIELD_LIMITS.noteBody),
+});
+
+export const sortTopicSchema = createRecordSchema({
+  title: createTextSchema(FIELD_LIMITS.topicTitle),
+  leftLabel: createTextSchema(FIELD_LIMITS.topicLabel),
+  rightLabel: createTextSchema(FIELD_LIMITS.topicLabel),
+});
+
+// The title and labels can be copies of a built-in topic's, to which no field limit applies.
+export const sortSessionSchema = v.pipe(
+  createRecordSchema({
+    topicId: idSchema,
+    topicTitle: v.string(),
+    leftLabel: v.string(),
+    rightLabel: v.string(),
+    leftHabitIds: v.array(habitIdSchema),
+    rightHabitIds: v.array(habitIdSchema),
+  }),
+  v.check(session => areDistinct([...session.leftHabitIds, ...session.rightHabitIds])),
+);
+
+export const mapSchema = createRecordSchema({
+  title: createTextSchema(FIELD_LIMITS.mapTitle),
+  positions: v.array(v.object({ habitId: habitIdSchema, x: v.number(), y: v.number() })),
+  links: v.array(
+    v.object({
+      id: v.string(),
+      fromHabitId: habitIdSchema,
+      toHabitId: habitIdSchema,
+      label: createTextSchema(FIELD_LIMITS.linkLabel),
+    }),
+  ),
+});
+
+export const groupGameSchema = createRecordSchema({
+  challengeText: v.string(),
+  debrief: createTextSchema(FIELD_LIMITS.debrief),
+  teams: v.pipe(
+    v.array(
+      v.object({
+        name: createTextSchema(FIELD_LIMITS.teamName),
+        habitId: habitIdSchema,
+        answer: createTextSchema(FIELD_LIMITS.answer),
+      }),
+    ),
+    v.minLength(2),
+    v.check(teams => areDistinct(teams.map(team => team.habitId))),
+  ),
+});
