@@ -13,14 +13,20 @@ function createTheme(colorScheme) {
     `--color-${name}`,
     convertHexToChannels(hexColor),
   ]);
-  return { colorScheme, colors, variables: vars(Object.fromEntries(variableEntries)) };
+  return {
+    colorScheme,
+    colors,
+    variables: vars(Object.fromEntries(variableEntries)),
+    // Habit colours lack contrast against dark surfaces.
+    getHabitAccent: habit => (colorScheme === 'light' ? habit.color : colors.primary),
+  };
 }
 
 const THEMES = { light: createTheme('light'), dark: createTheme('dark') };
 
 const ThemeContext = createContext(THEMES.light);
 
-/** Returns `{ colorScheme, colors }`, for props that cannot take a class. */
+/** Returns `{ colorScheme, colors, getHabitAccent }`, for props that cannot take a class. */
 export function useTheme() {
   return useContext(ThemeContext);
 }

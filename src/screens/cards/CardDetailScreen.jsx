@@ -14,7 +14,7 @@ import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
 import { FlipCard } from './components/FlipCard';
 
-const CARD_BOUNDS = { maxWidth: 460, maxHeight: 620, margin: 26 };
+const CARD_BOUNDS = { maxWidth: 460, maxHeight: 580, margin: 26 };
 
 export function CardDetailScreen({ navigation, route }) {
   const { t } = useTranslation();

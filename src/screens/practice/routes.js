@@ -1,1 +1,3 @@
-export const practiceRoutes = [];
+import { PracticeScreen } from './PracticeScreen';
+
+export const practiceRoutes = [{ name: 'Practice', getComponent: () => PracticeScreen }];

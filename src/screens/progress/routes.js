@@ -1,1 +1,3 @@
-export const progressRoutes = [];
+import { ProgressScreen } from './ProgressScreen';
+
+export const progressRoutes = [{ name: 'Progress', getComponent: () => ProgressScreen }];
