@@ -5,17 +5,20 @@ export const DEFAULT_SETTINGS = {
   appearance: 'system',
   downloadedContent: null,
   hasSeenOnboarding: false,
-  isResetPending: false,
   lastBackupAt: null,
+  lastInitialPressId: null,
   lastSpinHabitId: null,
+  pendingResetStep: null,
+  pressedHabitId: null,
   reminders: {
     enabled: false,
     frequency: 'daily',
     timeOfDay: '08:00',
     habitIds: [],
     scheduledIds: [],
-    anchorDate: null,
-    anchorHabitId: null,
+    rotation: null,
+    isPermissionDenied: false,
+    hasSchedulingFailed: false,
   },
 };
 
