@@ -1,3 +1,9 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [
+    // Without the runtime's version, Babel copies its newer helpers into hundreds of modules.
+    ['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }],
+    'nativewind/babel',
+  ],
 };
