@@ -8,5 +8,5 @@ export const NOTE_TABLES = [
     body TEXT NOT NULL CHECK (length(body) BETWEEN 1 AND 10000),
     search_text TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX notes_by_habit ON notes (habit_id, updated_at)',
+  'CREATE INDEX notes_by_habit ON notes (habit_id, updated_at, id)',
 ];
