@@ -47,7 +47,14 @@ export const scenes = [
       await app.pressButton('Back');
     },
   },
-  { name: 'notes-search', parameters: SAMPLE, prepare: app => searchNotes(app, 'sympt') },
+  {
+    name: 'notes-search',
+    parameters: SAMPLE,
+    async prepare(app) {
+      await searchNotes(app, 'sympt');
+      await app.getText('sympt').first().waitFor();
+    },
+  },
   {
     name: 'notes-no-match',
     parameters: TYPICAL,
@@ -64,6 +71,15 @@ export const scenes = [
     },
   },
   { name: 'notes-editor-new', prepare: startNote },
+  {
+    name: 'notes-editor-exercise',
+    async prepare(app) {
+      await app.pressButton(/^Cards/);
+      await app.pressButton(/See the whole/);
+      await app.pressButton('Practise');
+      await app.pressButton('EXERCISE');
+    },
+  },
   {
     name: 'notes-editor-saved',
     async prepare(app) {

@@ -14,10 +14,10 @@ export function useExternalChangeCount(noteId) {
 
   useEffect(() => {
     if (!isFocused) {
-      const getUpdatedAt = () => getLatestNoteVersion(database, noteId)?.updatedAt;
-      const updatedAtOnBlur = getUpdatedAt();
+      const readNoteJson = () => JSON.stringify(getLatestNoteVersion(database, noteId));
+      const noteJsonOnBlur = readNoteJson();
       return () => {
-        if (getUpdatedAt() !== updatedAtOnBlur) {
+        if (readNoteJson() !== noteJsonOnBlur) {
           setChangeCount(count => count + 1);
         }
       };

@@ -69,7 +69,7 @@ export function useNoteAutosave(initialNote) {
   }
 
   const handleSettingsChange = useEffectEvent(() => {
-    if (settings.get('isResetPending')) {
+    if (settings.get('pendingResetStep') === 'records') {
       discardChanges();
     }
   });
