@@ -1,7 +1,10 @@
 import { openNotes, searchNotes, startNote } from './support/noteSteps';
 import { expect, test } from './support/test';
 
-test('a note is listed under its habit after a kill two seconds after typing', async ({ app, page }) => {
+test('a note is listed under its habit after a kill two seconds after typing', async ({
+  app,
+  page,
+}) => {
   await page.clock.install();
   await app.launch();
   await startNote(app);

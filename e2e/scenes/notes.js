@@ -77,7 +77,7 @@ export const scenes = [
       await app.pressButton(/^Cards/);
       await app.pressButton(/See the whole/);
       await app.pressButton('Practise');
-      await app.pressButton('EXERCISE');
+      await app.pressButton('Start in a note');
     },
   },
   {

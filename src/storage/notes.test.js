@@ -38,7 +38,11 @@ beforeEach(async () => {
 
 test('lists notes in habit order, then by latest edit', () => {
   const saveOnDay = (id, habitId, day) =>
-    saveNote(database, buildNote({ id, habitId }), buildTimestamps(`2027-01-0${day}T09:00:00.000Z`));
+    saveNote(
+      database,
+      buildNote({ id, habitId }),
+      buildTimestamps(`2027-01-0${day}T09:00:00.000Z`),
+    );
   saveOnDay('habit-12', 'accumulations', 3);
   saveOnDay('habit-3-newer', 'structure', 2);
   saveOnDay('habit-3-older', 'structure', 1);

@@ -53,7 +53,10 @@ describe('leaving an emptied note', () => {
   test('"Keep last saved text" leaves it as it was', async () => {
     await pressButton('Keep last saved text');
 
-    expect(readStoredNote()).toMatchObject({ title: 'Late nights', body: 'Tired, so I work slower.' });
+    expect(readStoredNote()).toMatchObject({
+      title: 'Late nights',
+      body: 'Tired, so I work slower.',
+    });
     expect(getRouteName()).toBe('Home');
   });
 

@@ -28,7 +28,7 @@ export function NoteRow({ note, searchTerms, isFirst, isLast, onPress }) {
               className="shrink"
             />
           )}
-          <AppText variant="caption" color="foreground-muted" className="pt-[3px]">
+          <AppText variant="caption" color="foreground-muted" className="shrink-0 pt-[3px]">
             {formatShortDate(note.updatedAt)}
           </AppText>
         </View>
