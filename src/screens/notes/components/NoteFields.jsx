@@ -35,7 +35,7 @@ export function NoteFields({ autosave, initialNote, minBodyHeight, onFocus }) {
         maxFontSizeMultiplier={1.6}
         enterKeyHint="next"
         submitBehavior="submit"
-        className="max-h-[100px] min-h-11 shrink-0 px-1 py-2"
+        className="max-h-[30%] min-h-11 shrink-0 px-1 py-2"
         onChangeText={text => autosave.changeText('title', text)}
         onSubmitEditing={() => bodyInputRef.current.focus()}
         onFocus={onFocus}
@@ -60,7 +60,7 @@ export function NoteFields({ autosave, initialNote, minBodyHeight, onFocus }) {
         label={t('notes.editor.bodyLabel')}
         placeholder={t('notes.editor.bodyPlaceholder')}
         initialText={initialNote.body}
-        className="flex-1 px-1 py-2"
+        className="my-1.5 flex-1 px-1 py-0.5"
         style={{ minHeight: minBodyHeight }}
         onChangeText={text => autosave.changeText('body', text)}
         onFocus={onFocus}
