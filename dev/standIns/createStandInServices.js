@@ -1,3 +1,4 @@
+import { createAppearance } from './appearance';
 import { createDatabase } from './database';
 import { createDocuments } from './documents';
 import { createFileSystem } from './fileSystem';
@@ -60,6 +61,7 @@ export function createStandInServices({
     linking: createLinking({ onChange: () => onChange?.('linking') }),
     splash: createSplash(),
     locale: createLocale(),
+    appearance: createAppearance(),
     TimePicker,
     timePickerPresentation: 'inline',
   };

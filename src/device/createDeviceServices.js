@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { createAppearance } from './appearance';
 import { openDatabase } from './database';
 import { DialogTimePicker } from './DialogTimePicker';
 import { createDocuments } from './documents';
@@ -29,6 +30,7 @@ export function createDeviceServices() {
     linking: createLinking(),
     splash: createSplash(),
     locale: createLocale(),
+    appearance: createAppearance(),
     TimePicker: isAndroid ? DialogTimePicker : InlineTimePicker,
     timePickerPresentation: isAndroid ? 'dialog' : 'inline',
   };
