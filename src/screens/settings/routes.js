@@ -1,1 +1,3 @@
-export const settingsRoutes = [];
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsRoutes = [{ name: 'Settings', getComponent: () => SettingsScreen }];
