@@ -1,4 +1,5 @@
-import { openSettingsRow, turnOnReminders } from '../support/settingsSteps';
+import { openSettingsRow, resetAllData, turnOnReminders } from '../support/settingsSteps';
+import { completeSort } from '../support/sortSteps';
 
 const SAMPLE = { fixture: 'sample' };
 
@@ -46,6 +47,10 @@ export const scenes = [
       });
     },
   },
+  {
+    name: 'settings-reminder-offer',
+    prepare: app => completeSort(app, 'Reminders', { right: ['See the whole'] }),
+  },
   { name: 'settings-time', prepare: app => openSettingsRow(app, /^Time/) },
   { name: 'settings-appearance', prepare: app => openSettingsRow(app, /^Appearance/) },
   {
@@ -62,8 +67,16 @@ export const scenes = [
     },
   },
   {
+    name: 'settings-reset-without-backup',
+    parameters: SAMPLE,
+    prepare: app => chooseResetAction(app, 'Skip the backup'),
+  },
+  {
     name: 'settings-reset-done',
     parameters: SAMPLE,
-    prepare: app => chooseResetAction(app, 'Delete everything'),
+    async prepare(app) {
+      await app.pressButton('Settings');
+      await resetAllData(app);
+    },
   },
 ];

@@ -7,6 +7,11 @@ import { countRows } from '../../storage/rows';
 
 let app;
 
+async function confirmWithoutBackup() {
+  await pressButton('Skip the backup');
+  await pressButton('Delete everything');
+}
+
 beforeEach(async () => {
   app = await renderApp({ fixture: 'single' });
   await navigateTo('Settings');
@@ -50,8 +55,15 @@ describe('Reset all my data', () => {
     expect(countRows(app.database, 'notes')).toBe(1);
   });
 
+  test('deletes nothing on Cancel in the second dialog', async () => {
+    await pressButton('Skip the backup');
+    await pressButton('Cancel');
+
+    expect(countRows(app.database, 'notes')).toBe(1);
+  });
+
   test('deletes the records once confirmed', async () => {
-    await pressButton('Delete everything');
+    await confirmWithoutBackup();
 
     expect(countRows(app.database, 'notes')).toBe(0);
     expect(screen.getByText('All your data has been deleted')).toBeOnTheScreen();
@@ -72,14 +84,14 @@ describe('Reset all my data', () => {
     await pressButton('Save a backup first');
     await advanceTime(100);
 
-    expect(screen.queryByText('Reset all your data?')).toBeNull();
+    expect(screen.queryByText('Delete everything')).toBeNull();
     expect(countRows(app.database, 'notes')).toBe(1);
   });
 
   test('gives the cause when the records cannot be deleted', async () => {
     app.database.execute('PRAGMA query_only = ON');
 
-    await pressButton('Delete everything');
+    await confirmWithoutBackup();
 
     expect(screen.getByText(/^Not deleted\. .*readonly database/)).toBeOnTheScreen();
   });
@@ -87,7 +99,7 @@ describe('Reset all my data', () => {
   test('says when only the cleanup is unfinished', async () => {
     jest.spyOn(app.services.notifications, 'cancelAll').mockRejectedValue(new Error('busy'));
 
-    await pressButton('Delete everything');
+    await confirmWithoutBackup();
 
     expect(screen.getByText(/^Your records are deleted\. The reset will finish/)).toBeOnTheScreen();
   });
@@ -100,7 +112,7 @@ test('a save that was pending before a reset leaves no draft', async () => {
   await navigateTo('Settings');
 
   await pressButton('Reset all my data');
-  await pressButton('Delete everything');
+  await confirmWithoutBackup();
   await advanceTime(3000);
 
   expect(countRows(app.database, 'drafts')).toBe(0);

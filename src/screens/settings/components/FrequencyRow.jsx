@@ -34,7 +34,7 @@ export function FrequencyRow({ frequency, onChange }) {
     <ListRow
       icon={faCalendarDays}
       label={label}
-      trailing={<View className="min-w-[58%]">{control}</View>}
+      trailing={<View className={isNarrow ? 'min-w-40' : 'min-w-48'}>{control}</View>}
     />
   );
 }

@@ -13,26 +13,26 @@ export function ResetRow() {
   const { showDialog, showToast } = useOverlay();
   const saveBackup = useSaveBackup();
 
+  // The second dialog keeps a double tap on the row from reaching the button that deletes.
   async function confirmReset() {
-    const title = t('settings.reset.title');
-    const backupAction = {
-      id: 'backup',
-      label: t('settings.reset.saveBackup'),
-      variant: 'secondary',
-    };
-    const resetAction = { id: 'reset', label: t('settings.reset.confirm'), variant: 'destructive' };
-    let actionId = await showDialog({
-      title,
+    const backupChoice = await showDialog({
+      title: t('settings.reset.title'),
       message: t('settings.reset.message'),
-      actions: [backupAction, resetAction],
+      actions: [
+        { id: 'withBackup', label: t('settings.reset.saveBackup'), variant: 'secondary' },
+        { id: 'withoutBackup', label: t('settings.reset.skipBackup'), variant: 'destructive' },
+      ],
     });
-    if (actionId === 'backup' && (await saveBackup())) {
-      actionId = await showDialog({
-        title,
-        message: t('settings.reset.messageAfterBackup'),
-        actions: [resetAction],
-      });
+    if (backupChoice === null || (backupChoice === 'withBackup' && !(await saveBackup()))) {
+      return false;
     }
+    const actionId = await showDialog({
+      title: t('settings.reset.confirmation.title'),
+      message: t(`settings.reset.confirmation.${backupChoice}`),
+      actions: [
+        { id: 'reset', label: t('settings.reset.confirmation.action'), variant: 'destructive' },
+      ],
+    });
     return actionId === 'reset';
   }
 
