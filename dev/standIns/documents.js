@@ -1,7 +1,22 @@
 import { assertString } from './assertString';
 
 function createPickedFile({ name, text, size = new TextEncoder().encode(text).length }) {
-  return { name, size, readText: async () => text };
+  let isRead = false;
+  return {
+    name,
+    size,
+    async readText() {
+      // iOS moves the picked file on the first read. Android cannot copy an empty file.
+      if (isRead) {
+        throw new Error(`readText must be called once for ${name}`);
+      }
+      if (size === 0) {
+        throw new Error('No data was copied to the destination file');
+      }
+      isRead = true;
+      return text;
+    },
+  };
 }
 
 export function createDocuments() {
