@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { updateReminderSettings } from '../storage/reminders';
 
 export const preferencesSchema = v.object({
   appearance: v.picklist(['system', 'light', 'dark']),
@@ -15,7 +16,17 @@ export function getPreferences(settings) {
   return { appearance: settings.get('appearance'), reminders: { enabled, frequency, timeOfDay } };
 }
 
+/** Returns the entries of `preferences` that differ from the current settings. */
+export function getChangedPreferences(settings, preferences) {
+  const currentPreferences = getPreferences(settings);
+  return Object.fromEntries(
+    Object.entries(preferences).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(currentPreferences[name]),
+    ),
+  );
+}
+
 export function savePreferences(settings, { appearance, reminders }) {
   settings.set('appearance', appearance);
-  settings.set('reminders', { ...settings.get('reminders'), ...reminders });
+  updateReminderSettings(settings, reminders);
 }

@@ -2,16 +2,19 @@ import * as v from 'valibot';
 import { FIELD_LIMITS } from '../constants/fieldLimits';
 import { CHALLENGE_CONTEXTS } from '../domain/challengeContexts';
 import { HABIT_IDS } from '../domain/habitIds';
+import { isValidMap } from '../domain/mapValidation';
+import { validateNote } from '../domain/note';
 import { isWithinLimit } from '../domain/text';
 
 const idSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/));
 const habitIdSchema = v.picklist(HABIT_IDS);
 
-// Timestamps are compared as text, which is correct only for the output of toISOString.
+// Timestamps are compared as text, so they must all be in UTC with milliseconds.
 export const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.check(timestamp => new Date(timestamp).toJSON() === timestamp),
+  v.toDate(),
+  v.transform(date => date.toISOString()),
 );
 
 export function areDistinct(values) {
@@ -52,6 +55,12 @@ export const noteSchema = createRecordSchema({
   body: createTextSchema(FIELD_LIMITS.noteBody),
 });
 
+// The Notes list labels each draft with the limit that its text is outside.
+export const noteDraftSchema = v.pipe(
+  createRecordSchema({ habitId: habitIdSchema, title: v.string(), body: v.string() }),
+  v.check(draft => ![null, 'blank'].includes(validateNote(draft).problem)),
+);
+
 export const sortTopicSchema = createRecordSchema({
   title: createTextSchema(FIELD_LIMITS.topicTitle),
   leftLabel: createTextSchema(FIELD_LIMITS.topicLabel),
@@ -71,18 +80,21 @@ export const sortSessionSchema = v.pipe(
   v.check(session => areDistinct([...session.leftHabitIds, ...session.rightHabitIds])),
 );
 
-export const mapSchema = createRecordSchema({
-  title: createTextSchema(FIELD_LIMITS.mapTitle),
-  positions: v.array(v.object({ habitId: habitIdSchema, x: v.number(), y: v.number() })),
-  links: v.array(
-    v.object({
-      id: v.string(),
-      fromHabitId: habitIdSchema,
-      toHabitId: habitIdSchema,
-      label: createTextSchema(FIELD_LIMITS.linkLabel),
-    }),
-  ),
-});
+export const mapSchema = v.pipe(
+  createRecordSchema({
+    title: createTextSchema(FIELD_LIMITS.mapTitle),
+    positions: v.array(v.object({ habitId: habitIdSchema, x: v.number(), y: v.number() })),
+    links: v.array(
+      v.object({
+        id: v.string(),
+        fromHabitId: habitIdSchema,
+        toHabitId: habitIdSchema,
+        label: createTextSchema(FIELD_LIMITS.linkLabel),
+      }),
+    ),
+  }),
+  v.check(isValidMap),
+);
 
 export const groupGameSchema = createRecordSchema({
   challengeText: v.string(),

@@ -3,6 +3,12 @@ import { getChallenge, saveChallenge } from '../storage/challenges';
 import { getGameRound, saveGameRound } from '../storage/gameRounds';
 import { getGroupGame, saveGroupGame } from '../storage/groupGames';
 import { getMap, saveMap } from '../storage/maps';
+import {
+  getLatestNoteEditTime,
+  getNoteDraft,
+  listNoteDraftIds,
+  saveNoteDraft,
+} from '../storage/noteDraftRecords';
 import { getNote, saveNote } from '../storage/notes';
 import { getSortSession, saveSortSession } from '../storage/sortSessions';
 import { getSortTopic, saveSortTopic } from '../storage/sortTopics';
@@ -11,6 +17,7 @@ import {
   gameRoundSchema,
   groupGameSchema,
   mapSchema,
+  noteDraftSchema,
   noteSchema,
   sortSessionSchema,
   sortTopicSchema,
@@ -25,7 +32,8 @@ function createTableQueries(table) {
 
 /**
  * Everything that a backup holds, in the order of writing: a challenge precedes its rounds and a
- * topic its sessions. `name` is the key in the file.
+ * topic its sessions. `name` is the key in the file. Unsaved changes to a record of a type with an
+ * `editorName` are in the draft `<editorName>:<id>`.
  */
 export const RECORD_TYPES = [
   {
@@ -33,13 +41,23 @@ export const RECORD_TYPES = [
     schema: noteSchema,
     getRecord: getNote,
     saveRecord: saveNote,
+    editorName: 'note',
     ...createTableQueries('notes'),
+  },
+  {
+    name: 'noteDrafts',
+    schema: noteDraftSchema,
+    getRecord: getNoteDraft,
+    saveRecord: saveNoteDraft,
+    listIds: listNoteDraftIds,
+    getEditTime: getLatestNoteEditTime,
   },
   {
     name: 'challenges',
     schema: challengeSchema,
     getRecord: getChallenge,
     saveRecord: saveChallenge,
+    editorName: 'challenge',
     ...createTableQueries('challenges'),
   },
   {
@@ -47,6 +65,7 @@ export const RECORD_TYPES = [
     schema: gameRoundSchema,
     getRecord: getGameRound,
     saveRecord: saveGameRound,
+    editorName: 'answer',
     ...createTableQueries('game_rounds'),
   },
   {
@@ -54,6 +73,7 @@ export const RECORD_TYPES = [
     schema: groupGameSchema,
     getRecord: getGroupGame,
     saveRecord: saveGroupGame,
+    editorName: 'groupGame',
     ...createTableQueries('group_games'),
   },
   {
@@ -61,6 +81,7 @@ export const RECORD_TYPES = [
     schema: sortTopicSchema,
     getRecord: getSortTopic,
     saveRecord: saveSortTopic,
+    editorName: 'sortTopic',
     ...createTableQueries('sort_topics'),
   },
   {
@@ -75,6 +96,7 @@ export const RECORD_TYPES = [
     schema: mapSchema,
     getRecord: getMap,
     saveRecord: saveMap,
+    editorName: 'map',
     ...createTableQueries('maps'),
   },
 ];

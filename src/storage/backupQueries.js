@@ -7,3 +7,7 @@ export function listRowIds(database, table) {
 export function getRowEditTime(database, table, id) {
   return database.getRow(`SELECT updated_at FROM ${table} WHERE id = ?`, [id])?.updated_at ?? null;
 }
+
+export function deleteOlderDraft(database, id, editTime) {
+  database.execute('DELETE FROM drafts WHERE id = ? AND updated_at < ?', [id, editTime]);
+}
