@@ -1,1 +1,3 @@
-export const backupRoutes = [];
+import { RestoreBackupScreen } from './RestoreBackupScreen';
+
+export const backupRoutes = [{ name: 'RestoreBackup', getComponent: () => RestoreBackupScreen }];

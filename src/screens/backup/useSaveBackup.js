@@ -8,7 +8,10 @@ import { describeWriteError } from '../../localization/describeWriteError';
 import { describeProblem } from './describeProblem';
 import { waitForRender } from './waitForRender';
 
-/** Returns a function that saves a backup, shows the outcome, and resolves to whether it saved. */
+/**
+ * Returns a function that saves a backup, shows the outcome, and resolves to whether it saved.
+ * A file that a restore would refuse does not count, because a reset relies on the result.
+ */
 export function useSaveBackup() {
   const { t } = useTranslation();
   const app = useApp();
@@ -35,14 +38,20 @@ export function useSaveBackup() {
       mimeType: 'application/json',
       text,
     });
-    if (isSaved) {
-      app.settings.set('lastBackupAt', backup.createdAt);
-      showToast(t('backup.save.saved'));
+    if (!isSaved) {
+      return false;
     }
-    return isSaved;
+    if (problem) {
+      showToast(t('backup.save.savedUnrestorable'), 'info');
+      return false;
+    }
+    app.settings.set('lastBackupAt', backup.createdAt);
+    showToast(t('backup.save.saved'));
+    return true;
   }
 
   return async function saveBackup() {
+    showToast(t('backup.save.preparing'), 'info');
     await waitForRender();
     try {
       return await writeBackupFile();
