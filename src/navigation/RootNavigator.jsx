@@ -18,8 +18,9 @@ const NAVIGATION_THEMES = {
 };
 
 export function RootNavigator() {
-  const { services } = useApp();
+  const { services, settings } = useApp();
   const { colorScheme } = useTheme();
+  const initialRouteName = settings.get('hasSeenOnboarding') ? 'Home' : 'Onboarding';
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -27,7 +28,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={() => services.splash.hide()}
     >
-      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
         {ROUTES.map(route => (
           <Stack.Screen key={route.name} {...route} />
         ))}

@@ -1,1 +1,7 @@
-export const ideasRoutes = [];
+import { IdeaDetailScreen } from './IdeaDetailScreen';
+import { IdeasScreen } from './IdeasScreen';
+
+export const ideasRoutes = [
+  { name: 'Ideas', getComponent: () => IdeasScreen, initialParams: { habitId: null } },
+  { name: 'IdeaDetail', getComponent: () => IdeaDetailScreen },
+];

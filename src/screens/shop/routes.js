@@ -1,1 +1,3 @@
-export const shopRoutes = [];
+import { ShopScreen } from './ShopScreen';
+
+export const shopRoutes = [{ name: 'Shop', getComponent: () => ShopScreen }];
