@@ -1,3 +1,5 @@
+const REGEXP_SYNTAX_PATTERN = /[.*+?^${}()|[\]\\]/g;
+
 /** Returns the ideas tagged with `habitId`, or all of them if it is null, newest first. */
 export function listIdeas(ideas, habitId) {
   return ideas
@@ -8,4 +10,10 @@ export function listIdeas(ideas, habitId) {
 /** An idea without a picture of its own uses the picture of its first habit. */
 export function getIdeaImageKey(idea, habitsById) {
   return idea.imageKey ?? habitsById[idea.habitIds[0]].imageKey;
+}
+
+/** Splits `text` so that each exact occurrence of one of `habitTitles` is a segment of its own. */
+export function splitAtHabitTitles(text, habitTitles) {
+  const escapedTitles = habitTitles.map(title => title.replace(REGEXP_SYNTAX_PATTERN, '\\$&'));
+  return text.split(new RegExp(`(${escapedTitles.join('|')})`));
 }

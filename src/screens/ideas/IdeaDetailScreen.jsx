@@ -36,7 +36,6 @@ export function IdeaDetailScreen({ navigation, route }) {
   const { isWide } = useLayout();
   const shareText = useShareText();
   const idea = ideas.find(({ id }) => id === route.params.ideaId);
-  const columnClassName = isWide ? 'flex-1 gap-6' : 'gap-6';
 
   const handleShare = () => shareText(formatIdeaText(idea, habitTitlesById));
 
@@ -47,18 +46,16 @@ export function IdeaDetailScreen({ navigation, route }) {
       actions={[{ label: t('ideas.detail.share'), icon: faShareNodes, onPress: handleShare }]}
     >
       <View className={isWide ? 'flex-row gap-8' : 'gap-6'}>
-        <View className={columnClassName}>
-          <View className="gap-3">
-            <ContentImage
-              imageKey={getIdeaImageKey(idea, habitsById)}
-              style={{ borderRadius: RADII.large }}
-            />
-            <ArticleTitle overline={idea.setting} title={idea.title} />
-            <IdeaFacts idea={idea} />
-            <ArticleBody body={idea.body} />
-          </View>
+        <View className={isWide ? 'flex-1 gap-3' : 'gap-3'}>
+          <ContentImage
+            imageKey={getIdeaImageKey(idea, habitsById)}
+            style={{ borderRadius: RADII.large }}
+          />
+          <ArticleTitle overline={idea.setting} title={idea.title} />
+          <IdeaFacts idea={idea} />
+          <ArticleBody body={idea.body} />
         </View>
-        <View className={columnClassName}>
+        <View className={isWide ? 'flex-1 gap-6' : 'gap-6'}>
           {idea.materials.length > 0 && (
             <Section title={t('ideas.detail.materials')}>
               <Card variant="tinted" className="p-4">

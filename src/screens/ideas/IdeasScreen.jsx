@@ -1,8 +1,5 @@
-import { faLightbulb } from '@fortawesome/free-solid-svg-icons/faLightbulb';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
@@ -10,6 +7,7 @@ import { listIdeas } from '../../domain/ideas';
 import { useLayout } from '../../hooks/useLayout';
 import { HabitFilter } from './components/HabitFilter';
 import { IdeaCard } from './components/IdeaCard';
+import { NoIdeas } from './components/NoIdeas';
 
 const MIN_CARD_WIDTH = 260;
 
@@ -17,7 +15,7 @@ const MIN_CARD_WIDTH = 260;
 export function IdeasScreen({ navigation, route }) {
   const { habitId } = route.params;
   const { t } = useTranslation();
-  const { ideas, habitTitlesById } = useApp().content;
+  const { ideas } = useApp().content;
   const { getColumnCount } = useLayout('wide');
 
   function handleFilterChange(selectedHabitId) {
@@ -27,34 +25,18 @@ export function IdeasScreen({ navigation, route }) {
     );
   }
 
-  const emptyState = (
-    <View className="w-full max-w-xl self-center px-1.5">
-      <EmptyState
-        icon={faLightbulb}
-        title={t('ideas.empty.title')}
-        message={
-          habitId
-            ? t('ideas.empty.habitMessage', { title: habitTitlesById[habitId] })
-            : t('ideas.empty.message')
-        }
-      >
-        {habitId && (
-          <Button label={t('ideas.empty.showAll')} onPress={() => handleFilterChange(null)} />
-        )}
-      </EmptyState>
-    </View>
-  );
-
   return (
     <Screen title={t('ideas.title')} layout="fixed" width="wide">
       <HabitFilter habitId={habitId} onChange={handleFilterChange} />
-      {/* FlashList has no column gap. Each cell pads half of it, and this margin cancels the outer halves. */}
+      {/* FlashList has no column gap, so cells are padded and this margin cancels the outer padding. */}
       <View className="-mx-1.5 mt-2 flex-1">
         <RecordList
           data={listIdeas(ideas, habitId)}
           numColumns={getColumnCount(MIN_CARD_WIDTH)}
           scrollResetKey={habitId}
-          ListEmptyComponent={emptyState}
+          ListEmptyComponent={
+            <NoIdeas habitId={habitId} onShowAll={() => handleFilterChange(null)} />
+          }
           renderItem={({ item: idea }) => (
             <View className="grow px-1.5">
               <IdeaCard

@@ -1,6 +1,26 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useApp } from '../../../context/AppContext';
+import { splitAtHabitTitles } from '../../../domain/ideas';
+
+// Habit titles are imperatives, so without emphasis they read as part of the instruction.
+function StepText({ text, className }) {
+  const habitTitles = useApp().content.habits.map(habit => habit.title);
+  return (
+    <AppText className={className}>
+      {splitAtHabitTitles(text, habitTitles).map((segment, index) =>
+        habitTitles.includes(segment) ? (
+          <AppText key={index} weight="bold">
+            {segment}
+          </AppText>
+        ) : (
+          segment
+        ),
+      )}
+    </AppText>
+  );
+}
 
 function Step({ number, text, isLast }) {
   return (
@@ -13,7 +33,7 @@ function Step({ number, text, isLast }) {
         </View>
         {!isLast && <View className="my-1 w-0.5 grow rounded-full bg-outline" />}
       </View>
-      <AppText className={`flex-1 ${isLast ? '' : 'pb-5'}`}>{text}</AppText>
+      <StepText text={text} className={isLast ? 'flex-1' : 'flex-1 pb-5'} />
     </View>
   );
 }

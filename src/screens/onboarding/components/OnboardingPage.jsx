@@ -9,18 +9,18 @@ const MAX_PICTURE_WIDTH = 600;
 // At the default text size.
 const MIN_REGULAR_PAGE_HEIGHT = 460;
 
-// minTextHeight fits the longest page, which keeps the picture at the same height on every page.
+// minTextHeight fits a title and four lines, so that the picture is level from page to page.
 const LAYOUTS = {
   regular: {
     titleVariant: 'display',
     messageVariant: 'body',
-    minTextHeight: 180,
+    minTextHeight: 146,
     pictureHeightRatio: 0.58,
   },
   compact: {
     titleVariant: 'heading',
     messageVariant: 'secondary',
-    minTextHeight: 120,
+    minTextHeight: 116,
     pictureHeightRatio: 0.5,
   },
 };
