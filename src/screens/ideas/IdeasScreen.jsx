@@ -9,7 +9,7 @@ import { HabitFilter } from './components/HabitFilter';
 import { IdeaCard } from './components/IdeaCard';
 import { NoIdeas } from './components/NoIdeas';
 
-const MIN_CARD_WIDTH = 260;
+const MIN_CARD_WIDTH = 300;
 
 /** The `habitId` parameter is the filter. It is null for all habits. */
 export function IdeasScreen({ navigation, route }) {

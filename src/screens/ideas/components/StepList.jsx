@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { useApp } from '../../../context/AppContext';
 import { splitAtHabitTitles } from '../../../domain/ideas';
+import { useLayout } from '../../../hooks/useLayout';
 
 // Habit titles are imperatives, so without emphasis they read as part of the instruction.
 function StepText({ text, className }) {
@@ -23,11 +24,12 @@ function StepText({ text, className }) {
 }
 
 function Step({ number, text, isLast }) {
+  const sizeClassName = useLayout().hasLargeText ? 'h-11 w-11' : 'h-7 w-7';
   return (
     <View accessible role="listitem" className="flex-row gap-3">
       <View className="items-center">
-        <View className="h-7 w-7 items-center justify-center rounded-full bg-primary">
-          <AppText variant="secondary" weight="bold" color="on-primary" maxFontSizeMultiplier={1.3}>
+        <View className={`items-center justify-center rounded-full bg-primary ${sizeClassName}`}>
+          <AppText variant="secondary" weight="bold" color="on-primary">
             {number}
           </AppText>
         </View>

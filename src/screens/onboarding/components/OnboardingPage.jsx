@@ -6,6 +6,7 @@ import { useLayout } from '../../../hooks/useLayout';
 
 const PICTURE_ASPECT_RATIO = 4 / 3;
 const MAX_PICTURE_WIDTH = 600;
+const LARGE_TEXT_PICTURE_HEIGHT_RATIO = 0.38;
 // At the default text size.
 const MIN_REGULAR_PAGE_HEIGHT = 460;
 
@@ -26,11 +27,14 @@ const LAYOUTS = {
 };
 
 export function OnboardingPage({ imageKey, title, message, size }) {
-  const { fontScale } = useLayout();
+  const { fontScale, hasLargeText } = useLayout();
   const layout = LAYOUTS[size.height < MIN_REGULAR_PAGE_HEIGHT * fontScale ? 'compact' : 'regular'];
+  const pictureHeightRatio = hasLargeText
+    ? LARGE_TEXT_PICTURE_HEIGHT_RATIO
+    : layout.pictureHeightRatio;
   const pictureWidth = Math.min(
     size.width - 2 * GUTTER,
-    size.height * layout.pictureHeightRatio * PICTURE_ASPECT_RATIO,
+    size.height * pictureHeightRatio * PICTURE_ASPECT_RATIO,
     MAX_PICTURE_WIDTH,
   );
 

@@ -18,7 +18,7 @@ function Answer({ text }) {
   );
 }
 
-/** Items expand independently: collapsing one higher up would move the item that was just pressed. */
+/** Items expand independently, because collapsing an earlier one would move the pressed item. */
 export function FaqItem({ question, answer }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
