@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { createHttpContentSource } from '../../src/content/httpContentSource';
 import { createStandInServices } from '../standIns/createStandInServices';
 import { createKeyValueStore } from '../standIns/keyValueStore';
 import { browserDocuments } from './browserDocuments';
@@ -24,7 +25,7 @@ function createDataUri(path, base64 = '') {
   return `data:image/png;base64,${base64}`;
 }
 
-export async function createPreviewServices({ isPersistent, onChange }) {
+export async function createPreviewServices({ contentUrl, isPersistent, onChange }) {
   const [SQL, snapshots] = await Promise.all([
     initSqlJs({ locateFile: () => sqlWasmUrl }),
     isPersistent ? readSnapshots() : {},
@@ -48,6 +49,7 @@ export async function createPreviewServices({ isPersistent, onChange }) {
       onChange: handleChange,
     }),
     keyValueStore: createKeyValueStore(isPersistent ? localStorageEntries : new Map()),
+    contentSource: contentUrl ? createHttpContentSource(contentUrl) : null,
     documents: browserDocuments,
     TimePicker: BrowserTimePicker,
   };

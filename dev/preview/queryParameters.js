@@ -1,6 +1,7 @@
 export function readPreviewOptions() {
   const parameters = new URLSearchParams(window.location.search);
   return {
+    contentUrl: parameters.get('contentUrl'),
     fixtureName: parameters.get('fixture'),
     fontScale: Number(parameters.get('fontScale') ?? 1),
     isOffline: parameters.get('offline') === '1',

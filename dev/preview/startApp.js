@@ -19,12 +19,22 @@ function handleServiceChange(serviceName, services) {
   publishServices(services);
 }
 
-async function prepareServices({ fixtureName, isOffline, isPermissionDenied, isPersistent }) {
+async function prepareServices({
+  contentUrl,
+  fixtureName,
+  isOffline,
+  isPermissionDenied,
+  isPersistent,
+}) {
   if (fixtureName && isPersistent) {
     localStorage.clear();
     await clearSnapshots();
   }
-  const services = await createPreviewServices({ isPersistent, onChange: handleServiceChange });
+  const services = await createPreviewServices({
+    contentUrl,
+    isPersistent,
+    onChange: handleServiceChange,
+  });
   if (fixtureName) {
     await loadFixture(services, fixtureName);
     await waitForPersistence();

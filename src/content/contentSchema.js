@@ -4,10 +4,25 @@ import { BUILT_IN_CONTEXTS } from '../domain/challengeContexts.js';
 import { HABIT_IDS } from '../domain/habitIds.js';
 import { REMINDERS_TOPIC_ID, SELF_ASSESSMENT_TOPIC_ID } from '../domain/sortTopicIds.js';
 
-const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
+const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty('Text must not be empty'));
 const idSchema = v.pipe(v.string(), v.regex(/^[a-z0-9-]+$/));
 const positiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
-const httpsUrlSchema = v.pipe(v.string(), v.regex(/^https:\/\/[^\s/]+\S*$/));
+const httpsUrlSchema = v.pipe(
+  v.string(),
+  v.regex(
+    /^https:\/\/[^\s/]\S*$/,
+    ({ received }) => `Expected an https: URL but received ${received}`,
+  ),
+);
+// isoDate() checks only the format, so it accepts 31 February.
+const calendarDateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(
+    date => new Date(date).getUTCDate() === Number(date.slice(-2)),
+    ({ received }) => `Date ${received} does not exist`,
+  ),
+);
 
 const createRecordListSchema = entries =>
   v.pipe(
@@ -38,10 +53,17 @@ const habitsSchema = v.pipe(
   ),
 );
 
-const challengesSchema = createRecordListSchema({
-  context: v.picklist(BUILT_IN_CONTEXTS),
-  text: v.pipe(textSchema, v.minLength(10), v.maxLength(300)),
-});
+const challengesSchema = v.pipe(
+  createRecordListSchema({
+    context: v.picklist(BUILT_IN_CONTEXTS),
+    text: v.pipe(textSchema, v.minLength(10), v.maxLength(300)),
+  }),
+  v.check(
+    challenges =>
+      new Set(challenges.map(({ context }) => context)).size === BUILT_IN_CONTEXTS.length,
+    `Each context needs at least one challenge: ${BUILT_IN_CONTEXTS.join(', ')}`,
+  ),
+);
 
 // Stored sort sessions refer to these two topics by id, so content cannot rename or drop them.
 const requireTopic = (id, kind) =>
@@ -73,9 +95,13 @@ const ideasSchema = createRecordListSchema({
   body: textSchema,
   steps: v.pipe(v.array(textSchema), v.nonEmpty()),
   imageKey: v.optional(idSchema),
-  habitIds: v.pipe(v.array(v.picklist(HABIT_IDS)), v.nonEmpty()),
+  habitIds: v.pipe(
+    v.array(v.picklist(HABIT_IDS)),
+    v.nonEmpty(),
+    v.check(ids => new Set(ids).size === ids.length, 'Habit ids must be unique'),
+  ),
   source: v.object({ name: textSchema, url: v.optional(httpsUrlSchema) }),
-  publishedAt: v.pipe(v.string(), v.isoDate()),
+  publishedAt: calendarDateSchema,
 });
 
 const sortBySortOrder = v.sortItems((first, second) => first.sortOrder - second.sortOrder);

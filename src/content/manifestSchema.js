@@ -4,6 +4,7 @@ export const MANIFEST_FILE_NAME = 'manifest.json';
 export const CONTENT_SCHEMA_VERSION = 1;
 
 const MAX_FILE_COUNT = 500;
+const MAX_FILE_BYTE_COUNT = 5_000_000;
 
 const fileSchema = v.object({
   name: v.pipe(v.string(), v.regex(/^(images\/)?[a-z0-9-]+\.(json|png)$/)),
@@ -23,3 +24,9 @@ export const manifestSchema = v.object({
     ),
   ),
 });
+
+export function assertFileSize(name, byteCount) {
+  if (byteCount > MAX_FILE_BYTE_COUNT) {
+    throw new Error(`${name}: ${byteCount} bytes exceeds the limit of ${MAX_FILE_BYTE_COUNT}`);
+  }
+}

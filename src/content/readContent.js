@@ -1,31 +1,52 @@
 // scripts/buildContent.mjs also loads this module, so relative imports need their extension.
 import * as v from 'valibot';
 import { CONTENT_DOCUMENTS } from './contentSchema.js';
-import { getImageFileName, IMAGE_SIZES } from './imageFiles.js';
+import { getImageFileName, getImageFileNames } from './imageFiles.js';
 import { MANIFEST_FILE_NAME, manifestSchema } from './manifestSchema.js';
 
 const ILLUSTRATED_DOCUMENTS = ['habits', 'ideas', 'products'];
 
-async function readDocument(reader, { fileName, schema }) {
+export function parseJson(fileName, text) {
   try {
     // trim() also removes the byte order mark that Windows editors write.
-    const json = (await reader.readText(fileName)).trim();
-    return v.parse(schema, JSON.parse(json), { abortEarly: true });
+    return JSON.parse(text.trim());
   } catch (error) {
-    const fieldPath = v.isValiError(error) && v.getDotPath(error.issues[0]);
-    const location = fieldPath ? `${fileName}, field ${fieldPath}` : fileName;
-    throw new Error(`${location}: ${error.message}`, { cause: error });
+    throw new Error(`${fileName}: ${error.message}`, { cause: error });
   }
 }
 
-function assertImagesListed(documents, manifest) {
-  const listedNames = new Set(manifest.files.map(file => file.name));
+export function validateDocument({ fileName, schema }, input) {
+  const { success, output, issues } = v.safeParse(schema, input, { abortEarly: true });
+  if (!success) {
+    const fieldPath = v.getDotPath(issues[0]);
+    const location = fieldPath ? `${fileName}, field ${fieldPath}` : fileName;
+    throw new Error(`${location}: ${issues[0].message}`);
+  }
+  return output;
+}
+
+export function validateManifest(input) {
+  return validateDocument({ fileName: MANIFEST_FILE_NAME, schema: manifestSchema }, input);
+}
+
+async function readJson(reader, fileName) {
+  return parseJson(fileName, await reader.readText(fileName));
+}
+
+function assertDocumentsListed(listedNames) {
+  for (const { fileName } of Object.values(CONTENT_DOCUMENTS)) {
+    if (!listedNames.has(fileName)) {
+      throw new Error(`${MANIFEST_FILE_NAME}, field files: ${fileName} is missing`);
+    }
+  }
+}
+
+function assertImagesListed(documents, listedNames) {
   for (const documentKey of ILLUSTRATED_DOCUMENTS) {
     documents[documentKey].forEach(({ imageKey }, index) => {
-      const missingName = Object.keys(IMAGE_SIZES)
-        .map(size => getImageFileName(imageKey, size))
-        .find(name => !listedNames.has(name));
-      if (imageKey && missingName) {
+      const missingName =
+        imageKey && getImageFileNames(imageKey).find(name => !listedNames.has(name));
+      if (missingName) {
         const { fileName } = CONTENT_DOCUMENTS[documentKey];
         throw new Error(`${fileName}, field ${index}.imageKey: ${missingName} is missing`);
       }
@@ -33,23 +54,25 @@ function assertImagesListed(documents, manifest) {
   }
 }
 
-export function readManifest(reader) {
-  return readDocument(reader, { fileName: MANIFEST_FILE_NAME, schema: manifestSchema });
+export async function readManifest(reader) {
+  return validateManifest(await readJson(reader, MANIFEST_FILE_NAME));
 }
 
 /**
  * Reads and validates one content version. `reader` is `{ readText(name), getUri(name) }`.
- * Rejects with an error that names the file and the field.
+ * Invalid content rejects with an error that names the file and the field.
  */
 export async function readContent(reader, manifest) {
+  const listedNames = new Set(manifest.files.map(file => file.name));
+  assertDocumentsListed(listedNames);
   const entries = await Promise.all(
     Object.entries(CONTENT_DOCUMENTS).map(async ([documentKey, definition]) => [
       documentKey,
-      await readDocument(reader, definition),
+      validateDocument(definition, await readJson(reader, definition.fileName)),
     ]),
   );
   const documents = Object.fromEntries(entries);
-  assertImagesListed(documents, manifest);
+  assertImagesListed(documents, listedNames);
   return {
     ...documents,
     version: manifest.version,

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { initializeApp } from '../actions/initializeApp';
 import { FailureScreen } from '../components/FailureScreen';
+import { useContentRefresh } from '../content/useContentRefresh';
 import { useSetting } from '../hooks/useSetting';
 import { NewerDatabaseError } from '../storage/migrateDatabase';
 import { AppContext } from './AppContext';
@@ -8,6 +9,11 @@ import { ThemeProvider } from './ThemeContext';
 
 function StoredThemeProvider({ children }) {
   return <ThemeProvider appearance={useSetting('appearance')}>{children}</ThemeProvider>;
+}
+
+function ContentRefresh() {
+  useContentRefresh();
+  return null;
 }
 
 /** Renders `children` once storage and content are open. The native splash covers the wait. */
@@ -39,6 +45,7 @@ export function AppProvider({ services, children }) {
     app && (
       <AppContext value={app}>
         <StoredThemeProvider>{children}</StoredThemeProvider>
+        <ContentRefresh />
       </AppContext>
     )
   );
