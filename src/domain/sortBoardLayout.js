@@ -6,7 +6,7 @@ import { CARD_GAP, CONTENT_TOP_PADDING } from './sortSlots';
 const TITLE_WIDTH = 80;
 const TITLE_HEIGHT = 2 * TEXT_VARIANTS.caption.lineHeight;
 const TILE_WIDTH = 104;
-const ROW_WIDTH = 144;
+const ROW_WIDTH = 130;
 const CARD_PADDING = 16;
 const THUMBNAIL_SIZES = { min: 24, max: 40 };
 

@@ -1,11 +1,13 @@
 import { faArrowRotateLeft } from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { SaveFooter } from '../../components/SaveFooter';
+import { SaveErrorBanner } from '../../components/SaveErrorBanner';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
 import { moveHabit } from '../../domain/sortPlacement';
@@ -32,9 +34,9 @@ export function SortBoardScreen({ navigation, route }) {
   const isEmpty = placement.leftHabitIds.length + placement.rightHabitIds.length === 0;
 
   function handleMove(habitId, zone) {
-    const nextPlacement = moveHabit(placement, habitId, zone);
-    editor.setValue(nextPlacement);
+    editor.setValue(value => moveHabit(value, habitId, zone));
     services.haptics.trigger('impact');
+    const nextPlacement = moveHabit(placement, habitId, zone);
     AccessibilityInfo.announceForAccessibility(
       describeMove({ topic, placement: nextPlacement, habit: content.habitsById[habitId], zone }),
     );
@@ -66,11 +68,10 @@ export function SortBoardScreen({ navigation, route }) {
   ];
 
   const footer = (
-    <View className="flex-row items-end gap-3">
-      <View className="flex-1 gap-2">
-        <SaveFooter editor={editor} onSave={handleSave} />
-      </View>
-      <View className="pb-1">
+    <>
+      <SaveErrorBanner error={editor.saveError} />
+      <View className="flex-row items-center gap-3">
+        <Button label={t('common.save')} icon={faCheck} className="flex-1" onPress={handleSave} />
         <IconButton
           label={t('sort.session.share')}
           icon={faShareNodes}
@@ -81,7 +82,7 @@ export function SortBoardScreen({ navigation, route }) {
           onPress={handleShare}
         />
       </View>
-    </View>
+    </>
   );
 
   return (

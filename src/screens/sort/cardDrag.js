@@ -48,7 +48,7 @@ export function createCardGesture({
     const contentPoint = { x: position.get().x + event.x, y: position.get().y + event.y };
     const point = convertToBoardPoint(boardLayout[zone], contentPoint, scrollOffset.get());
     const boardOrigin = { x: event.absoluteX - point.x, y: event.absoluteY - point.y };
-    activeDrag.set({ habitId, boardOrigin });
+    activeDrag.set({ habitId, sourceZone: zone, boardOrigin });
     pointer.set(point);
     targetZone.set(zone);
     scheduleOnRN(onDragStart, habitId);

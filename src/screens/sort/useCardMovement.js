@@ -1,7 +1,24 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useApp } from '../../context/AppContext';
 import { getHabitZone, groupHabitIdsByZone } from '../../domain/sortPlacement';
 import { getScrollOffsetForSlot, getSlotCentre } from '../../domain/sortSlots';
+
+function findSlot(placement, habitId) {
+  const zone = getHabitZone(placement, habitId);
+  const habitIds = groupHabitIdsByZone(placement)[zone];
+  return { zone, index: habitIds.indexOf(habitId), cardCount: habitIds.length };
+}
+
+// Runs during render, because the drop that empties the tray also resizes the columns.
+function getDestination({ habitId, drop }, placement, boardLayout) {
+  const { zone, index, cardCount } = findSlot(placement, habitId);
+  const scrollOffset = getScrollOffsetForSlot(boardLayout[zone], {
+    index,
+    cardCount,
+    scrollOffset: drop.scrollOffset,
+  });
+  return { zone, scrollOffset, centre: getSlotCentre(boardLayout[zone], index, scrollOffset) };
+}
 
 /**
  * Tracks the selected card and the moving one. `movement` lasts from the start of a drag, or from
@@ -12,78 +29,51 @@ export function useCardMovement({ placement, boardLayout, scrollOffsets, onMove 
   const [selectedHabitId, setSelectedHabitId] = useState(null);
   const [movement, setMovement] = useState(null);
 
-  function findSlot(habitId) {
-    const zone = getHabitZone(placement, habitId);
-    const habitIds = groupHabitIdsByZone(placement)[zone];
-    return { zone, index: habitIds.indexOf(habitId), cardCount: habitIds.length };
-  }
-
-  function startMovement(habitId, isDragged) {
-    const { zone, index } = findSlot(habitId);
-    const centre = getSlotCentre(boardLayout[zone], index, scrollOffsets[zone].get());
-    setSelectedHabitId(null);
-    setMovement(previous => ({
-      id: (previous?.id ?? 0) + 1,
-      habitId,
-      isDragged,
-      source: { zone, centre },
-      drop: null,
-    }));
-  }
-
-  function dropCard(habitId, zone, point) {
-    const drop = { point, scrollOffset: scrollOffsets[zone].get() };
-    setMovement(current => (current?.habitId === habitId ? { ...current, drop } : current));
-    if (zone !== getHabitZone(placement, habitId)) {
-      onMove(habitId, zone);
+  // Independent of the state above, so that lifting one card does not render the other 13.
+  const cardActions = useMemo(() => {
+    function startMovement(habitId, isDragged) {
+      const { zone, index } = findSlot(placement, habitId);
+      const sourceCentre = getSlotCentre(boardLayout[zone], index, scrollOffsets[zone].get());
+      setSelectedHabitId(null);
+      setMovement(previous => ({
+        id: (previous?.id ?? 0) + 1,
+        habitId,
+        isDragged,
+        sourceCentre,
+        drop: null,
+      }));
     }
-  }
 
-  function startDrag(habitId) {
-    haptics.trigger('selection');
-    startMovement(habitId, true);
-  }
+    function dropCard(habitId, zone, point) {
+      const drop = { point, scrollOffset: scrollOffsets[zone].get() };
+      setMovement(current => (current?.habitId === habitId ? { ...current, drop } : current));
+      if (zone !== getHabitZone(placement, habitId)) {
+        onMove(habitId, zone);
+      }
+    }
 
-  function moveCard(habitId, zone) {
-    startMovement(habitId, false);
-    dropCard(habitId, zone, null);
-  }
-
-  function toggleSelection(habitId) {
-    const isEndOfDrag = movement?.isDragged && movement.habitId === habitId;
-    if (!isEndOfDrag) {
+    function startDrag(habitId) {
       haptics.trigger('selection');
-      setSelectedHabitId(habitId === selectedHabitId ? null : habitId);
+      startMovement(habitId, true);
     }
-  }
 
-  function finishMovement(movementId) {
-    setMovement(current => (current?.id === movementId ? null : current));
-  }
+    function moveCard(habitId, zone) {
+      startMovement(habitId, false);
+      dropCard(habitId, zone, null);
+    }
 
-  // Computed during render, because the drop that empties the tray also resizes the columns.
-  function getDestination() {
-    const slot = findSlot(movement.habitId);
-    const zoneLayout = boardLayout[slot.zone];
-    const scrollOffset = getScrollOffsetForSlot(zoneLayout, {
-      ...slot,
-      scrollOffset: movement.drop.scrollOffset,
-    });
-    return {
-      zone: slot.zone,
-      scrollOffset,
-      centre: getSlotCentre(zoneLayout, slot.index, scrollOffset),
-    };
-  }
+    function toggleSelection(habitId) {
+      haptics.trigger('selection');
+      setSelectedHabitId(current => (current === habitId ? null : habitId));
+    }
 
-  return {
-    selectedHabitId,
-    movement,
-    destination: movement?.drop ? getDestination() : null,
-    toggleSelection,
-    startDrag,
-    dropCard,
-    moveCard,
-    finishMovement,
-  };
+    function finishMovement(movementId) {
+      setMovement(current => (current?.id === movementId ? null : current));
+    }
+
+    return { startDrag, dropCard, moveCard, toggleSelection, finishMovement };
+  }, [boardLayout, haptics, onMove, placement, scrollOffsets]);
+
+  const destination = movement?.drop ? getDestination(movement, placement, boardLayout) : null;
+  return { selectedHabitId, movement, destination, cardActions };
 }

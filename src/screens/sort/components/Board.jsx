@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApp } from '../../../context/AppContext';
 import { groupHabitIdsByZone, ZONES } from '../../../domain/sortPlacement';
@@ -16,7 +15,6 @@ import { ColumnHeader, TrayHeader } from './ZoneHeaders';
 
 /** Calls `onMove(habitId, zone)` when a card changes zone. */
 export function Board({ topic, placement, onMove }) {
-  const { t } = useTranslation();
   const { habitsById } = useApp().content;
   const [questionsHabitId, setQuestionsHabitId] = useState(null);
   const labels = getZoneLabels(topic);
@@ -25,20 +23,12 @@ export function Board({ topic, placement, onMove }) {
   const { boardLayout, handleBoardLayout, handleHeaderLayout } = useBoardLayout(
     habitIdsByZone.unsorted.length === 0,
   );
-  const { selectedHabitId, movement, destination, ...cardActions } = useCardMovement({
+  const { selectedHabitId, movement, destination, cardActions } = useCardMovement({
     placement,
     boardLayout,
     scrollOffsets: dragState.scrollOffsets,
     onMove,
   });
-
-  function handleAccessibilityAction(habitId, actionName) {
-    if (actionName === 'questions') {
-      setQuestionsHabitId(habitId);
-    } else {
-      cardActions.moveCard(habitId, actionName);
-    }
-  }
 
   function handleSheetMove(zone) {
     setQuestionsHabitId(null);
@@ -60,13 +50,6 @@ export function Board({ topic, placement, onMove }) {
 
   function renderZone(zone) {
     const habitIds = habitIdsByZone[zone];
-    const accessibilityActions = [
-      ...ZONES.filter(name => name !== zone).map(name => ({
-        name,
-        label: getMoveLabel(topic, name),
-      })),
-      { name: 'questions', label: t('sort.board.questionsTitle') },
-    ];
     const dropTarget = (
       <DropTarget
         zone={zone}
@@ -95,17 +78,15 @@ export function Board({ topic, placement, onMove }) {
           <BoardCard
             key={habitId}
             habit={habitsById[habitId]}
+            topic={topic}
             zone={zone}
             index={index}
             boardLayout={boardLayout}
             dragState={dragState}
             isSelected={habitId === selectedHabitId}
-            isMoving={habitId === movement?.habitId}
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={handleAccessibilityAction}
-            onPress={cardActions.toggleSelection}
-            onDragStart={cardActions.startDrag}
-            onDragEnd={cardActions.dropCard}
+            movement={habitId === movement?.habitId ? movement : null}
+            cardActions={cardActions}
+            onShowQuestions={setQuestionsHabitId}
           />
         ))}
       </BoardZone>

@@ -1,29 +1,31 @@
-import { useEffect } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { AnimatedView } from '../../../components/AnimatedView';
 import { AppPressable } from '../../../components/AppPressable';
+import { ZONES } from '../../../domain/sortPlacement';
 import { getSlotPosition } from '../../../domain/sortSlots';
 import { useEntranceStyle } from '../../../hooks/useEntranceStyle';
 import { createCardGesture } from '../cardDrag';
+import { getMoveLabel } from '../sortText';
 import { BoardCardFace } from './BoardCardFace';
 
 const REFLOW_SPRING = { duration: 240, dampingRatio: 1 };
 
-/** A card in its slot. While `isMoving`, MovingCard draws it and the slot looks empty. */
-export function BoardCard({
+/** A card in its slot. While it has a `movement`, MovingCard draws it and the slot looks empty. */
+export const BoardCard = memo(function BoardCard({
   habit,
+  topic,
   zone,
   index,
   boardLayout,
+  dragState,
+  movement,
   isSelected,
-  isMoving,
-  accessibilityActions,
-  onAccessibilityAction,
-  onPress,
-  ...dragProps
+  cardActions,
+  onShowQuestions,
 }) {
   const { t } = useTranslation();
   const zoneLayout = boardLayout[zone];
@@ -43,27 +45,59 @@ export function BoardCard({
     zone,
     position,
     boardLayout,
-    ...dragProps,
+    dragState,
+    onDragStart: cardActions.startDrag,
+    onDragEnd: cardActions.dropCard,
   });
+
+  // A card that unmounts during its drag, as when the device rotates, gets no end event.
+  const cancelDrag = useEffectEvent(() => {
+    if (movement && dragState.activeDrag.get()?.habitId === habit.id) {
+      dragState.activeDrag.set(null);
+      cardActions.finishMovement(movement.id);
+    }
+  });
+  useEffect(() => () => cancelDrag(), []);
+
+  const accessibilityActions = [
+    ...ZONES.filter(name => name !== zone).map(name => ({
+      name,
+      label: getMoveLabel(topic, name),
+    })),
+    { name: 'questions', label: t('sort.board.questionsTitle') },
+  ];
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
+    if (actionName === 'questions') {
+      onShowQuestions(habit.id);
+    } else if (ZONES.includes(actionName)) {
+      cardActions.moveCard(habit.id, actionName);
+    }
+  }
+
+  function handlePress() {
+    // The release that ends a mouse drag also arrives as a press.
+    if (!movement?.isDragged) {
+      cardActions.toggleSelection(habit.id);
+    }
+  }
 
   return (
     <AnimatedView className="absolute" style={[positionStyle, entranceStyle]}>
       <GestureDetector gesture={gesture} touchAction={zoneLayout.isHorizontal ? 'pan-x' : 'pan-y'}>
         <View collapsable={false}>
-          {isMoving && <View className="absolute inset-0 rounded-card bg-foreground/5" />}
+          {movement && <View className="absolute inset-0 rounded-card bg-foreground/5" />}
           <AppPressable
             role="radio"
             aria-checked={isSelected}
             aria-label={habit.title}
             accessibilityHint={t('sort.board.cardHint')}
             accessibilityActions={accessibilityActions}
-            onAccessibilityAction={event =>
-              onAccessibilityAction(habit.id, event.nativeEvent.actionName)
-            }
-            onPress={() => onPress(habit.id)}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={handlePress}
           >
             {/* Stays mounted and unflattened, because it holds the touch that drives the drag. */}
-            <View collapsable={false} style={{ opacity: isMoving ? 0 : 1 }}>
+            <View collapsable={false} style={{ opacity: movement ? 0 : 1 }}>
               <BoardCardFace habit={habit} card={zoneLayout.card} />
             </View>
             {isSelected && (
@@ -74,4 +108,4 @@ export function BoardCard({
       </GestureDetector>
     </AnimatedView>
   );
-}
+});

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { ContentImage } from '../../../components/ContentImage';
 import { HabitThumbnail } from '../../../components/HabitThumbnail';
 import { SHADOWS } from '../../../constants/theme';
+import { ZoneCard } from './ZoneCard';
 
 /** `card` is the shape and size from a zone's layout. `shadow` is a key of SHADOWS. */
 export const BoardCardFace = memo(function BoardCardFace({ habit, card, shadow = 'card' }) {
@@ -24,18 +24,18 @@ export const BoardCardFace = memo(function BoardCardFace({ habit, card, shadow =
 
   if (shape === 'tile') {
     return (
-      <Card style={style}>
+      <ZoneCard style={style}>
         <View className="overflow-hidden rounded-t-card">
           <ContentImage imageKey={habit.imageKey} size="thumbnail" />
         </View>
         {renderTitle('px-2 pt-1')}
-      </Card>
+      </ZoneCard>
     );
   }
   return (
-    <Card className="flex-row items-center px-1" style={style}>
+    <ZoneCard className="flex-row items-center px-1" style={style}>
       {thumbnailSize > 0 && <HabitThumbnail habit={habit} size={thumbnailSize} />}
       {renderTitle('-mr-0.5 flex-1 pl-1.5')}
-    </Card>
+    </ZoneCard>
   );
 });

@@ -23,7 +23,7 @@ function EmptyHint({ zone, isHorizontal }) {
   return (
     <View
       className={`absolute items-center justify-center px-3 ${
-        isHorizontal ? 'inset-x-4 bottom-1 top-0 rounded-[20px] bg-track' : 'inset-0'
+        isHorizontal ? 'inset-x-4 bottom-1 top-0 rounded-[20px] bg-foreground/5' : 'inset-0'
       }`}
     >
       <AppText

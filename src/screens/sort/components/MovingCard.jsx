@@ -63,7 +63,7 @@ function MovingFace({ habit, card, isTrayFace, pose }) {
  * card shape of the zone below it, and springs to `destination` once there is one.
  */
 export function MovingCard({ habit, movement, destination, boardLayout, dragState, onSettle }) {
-  const { id, isDragged, source, drop } = movement;
+  const { id, isDragged, sourceCentre, drop } = movement;
   const { pointer, targetZone } = dragState;
   const isMotionReduced = useReducedMotion();
   const liftProgress = useSharedValue(0);
@@ -95,7 +95,7 @@ export function MovingCard({ habit, movement, destination, boardLayout, dragStat
   const pose = useDerivedValue(() => {
     const dragCentre = interpolatePoint(
       liftProgress.get(),
-      source.centre,
+      sourceCentre,
       drop?.point ?? pointer.get(),
     );
     return {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { HabitThumbnail } from '../../../components/HabitThumbnail';
 import { useApp } from '../../../context/AppContext';
 import { ZONE_CLASS_NAMES } from './BoardZone';
+import { ZoneCard } from './ZoneCard';
 import { ColumnHeader } from './ZoneHeaders';
 
 /** One zone of a saved session, at its full height. */
@@ -16,7 +16,7 @@ export function SessionGroup({ zone, label, habitIds, onPressHabit }) {
       <ColumnHeader label={label} cardCount={habitIds.length} />
       <View className="gap-2 px-2 pb-2">
         {habitIds.map(habitId => (
-          <Card
+          <ZoneCard
             key={habitId}
             className="flex-row items-center gap-1.5 p-1"
             onPress={() => onPressHabit(habitId)}
@@ -25,7 +25,7 @@ export function SessionGroup({ zone, label, habitIds, onPressHabit }) {
             <AppText variant="caption" weight="semibold" className="flex-1">
               {habitsById[habitId].title}
             </AppText>
-          </Card>
+          </ZoneCard>
         ))}
         {habitIds.length === 0 && (
           <AppText variant="caption" color="foreground-secondary" className="py-4 text-center">

@@ -38,7 +38,7 @@ export function ColumnHeader({ label, cardCount }) {
 
 export function TrayHeader({ cardCount, hasSelection, onShowQuestions }) {
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isNarrow } = useLayout();
   const questionsProps = {
     label: t('sort.board.questions'),
     icon: faCircleQuestion,
@@ -52,7 +52,9 @@ export function TrayHeader({ cardCount, hasSelection, onShowQuestions }) {
   );
 
   return (
-    <View className="min-h-12 flex-row items-center justify-between gap-3 px-4">
+    <View
+      className={`flex-row items-center justify-between gap-3 px-4 ${hasLargeText ? 'min-h-14' : 'min-h-12'}`}
+    >
       <AppText
         role="heading"
         aria-level={2}
@@ -67,7 +69,7 @@ export function TrayHeader({ cardCount, hasSelection, onShowQuestions }) {
         <AppText
           variant="caption"
           color="foreground-secondary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={isNarrow ? 1.1 : 1.3}
           className="flex-1 text-right"
         >
           {t('sort.board.hint')}
