@@ -100,6 +100,15 @@ test('moving a lifted card between zones causes no React commit', async ({ app, 
   expect(await page.evaluate(() => window.commitCount)).toBe(initialCommitCount);
 });
 
+test('rotating the device cancels a drag', async ({ app, page }) => {
+  await openSortBoard(app, 'Self-assessment');
+  await startLongPressDrag(app, 'See the whole', 'left');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(page.getByTestId('moving-card')).toHaveCount(0);
+});
+
 test('a card is sorted from its questions', async ({ app, page }) => {
   await openSortBoard(app, 'Self-assessment');
   await getCard(app, 'See the whole').click();

@@ -27,19 +27,23 @@ async function openHistory(app) {
   await app.pressButton('Earlier sorts');
 }
 
+// The list mounts rows only as they approach the viewport.
+async function scrollToCustomTopic(app) {
+  await app.pressButton(/^Sort/);
+  for (const name of [/^Habits I find/, /^Habits our team/, /^Edit topic/]) {
+    await app.getButton(name).scrollIntoViewIfNeeded();
+  }
+}
+
+async function editCustomTopic(app) {
+  await scrollToCustomTopic(app);
+  await app.pressButton(/^Edit topic/);
+}
+
 export const scenes = [
   { name: 'sort-topics-empty', prepare: app => app.pressButton(/^Sort/) },
   { name: 'sort-topics', parameters: SAMPLE, prepare: app => app.pressButton(/^Sort/) },
-  {
-    name: 'sort-topics-custom',
-    parameters: SAMPLE,
-    async prepare(app) {
-      await app.pressButton(/^Sort/);
-      for (const name of [/^Habits I find/, /^Habits our team/, /^Edit topic/]) {
-        await app.getButton(name).first().scrollIntoViewIfNeeded();
-      }
-    },
-  },
+  { name: 'sort-topics-custom', parameters: SAMPLE, prepare: scrollToCustomTopic },
   { name: 'sort-board-empty', prepare: openAssessment },
   {
     name: 'sort-board-dragging',
@@ -100,5 +104,14 @@ export const scenes = [
         leftLabel: 'Yes',
         rightLabel: 'yes',
       }),
+  },
+  { name: 'sort-editor', parameters: SAMPLE, prepare: editCustomTopic },
+  {
+    name: 'sort-editor-delete',
+    parameters: SAMPLE,
+    async prepare(app) {
+      await editCustomTopic(app);
+      await app.pressButton('Delete topic');
+    },
   },
 ];

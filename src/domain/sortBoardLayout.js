@@ -24,7 +24,10 @@ function createTileCard(width, textScale) {
 function createRowCard(width, fontScale) {
   const innerWidth = width - CARD_PADDING;
   const textScale = Math.max(1, Math.min(fontScale, innerWidth / TITLE_WIDTH));
-  const spareWidth = Math.min(innerWidth - TITLE_WIDTH * textScale, THUMBNAIL_SIZES.max);
+  const spareWidth = Math.min(
+    innerWidth - TITLE_WIDTH * textScale,
+    THUMBNAIL_SIZES.max * textScale,
+  );
   const thumbnailSize = spareWidth >= THUMBNAIL_SIZES.min ? spareWidth : 0;
   return { shape: 'row', width, height: TITLE_HEIGHT * textScale + 12, textScale, thumbnailSize };
 }

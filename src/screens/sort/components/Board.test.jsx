@@ -82,3 +82,11 @@ test('the questions of the selected card open over the board', async () => {
 
   expect(screen.getByText('What is the whole thing for?')).toBeOnTheScreen();
 });
+
+test('a screen reader hears which column a card is in', async () => {
+  await moveCard('Follow the loop', 'Not yet');
+
+  expect(screen.getByRole('radio', { name: 'Follow the loop' })).toHaveAccessibilityValue({
+    text: 'Not yet',
+  });
+});

@@ -9,7 +9,7 @@ import { ZONES } from '../../../domain/sortPlacement';
 import { getSlotPosition } from '../../../domain/sortSlots';
 import { useEntranceStyle } from '../../../hooks/useEntranceStyle';
 import { createCardGesture } from '../cardDrag';
-import { getMoveLabel } from '../sortText';
+import { getMoveLabel, getZoneLabels } from '../sortText';
 import { BoardCardFace } from './BoardCardFace';
 
 const REFLOW_SPRING = { duration: 240, dampingRatio: 1 };
@@ -91,6 +91,7 @@ export const BoardCard = memo(function BoardCard({
             role="radio"
             aria-checked={isSelected}
             aria-label={habit.title}
+            accessibilityValue={{ text: getZoneLabels(topic)[zone] }}
             accessibilityHint={t('sort.board.cardHint')}
             accessibilityActions={accessibilityActions}
             onAccessibilityAction={handleAccessibilityAction}
