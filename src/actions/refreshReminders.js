@@ -12,9 +12,9 @@ async function applyPermission({ services: { notifications }, settings }, should
   if (!needsPermission(settings)) {
     return false;
   }
-  const isGranted = shouldPrompt
-    ? await notifications.requestPermission()
-    : await notifications.hasPermission();
+  const isGranted =
+    (await notifications.hasPermission()) ||
+    (shouldPrompt && (await notifications.requestPermission()));
   // The user may have turned reminders off during the check.
   if (!needsPermission(settings)) {
     return false;
