@@ -144,7 +144,7 @@ describe('after the permission is revoked', () => {
 
     await returnWithPermission(app, 'denied');
 
-    expect(screen.queryByText('Notifications are turned off')).toBeNull();
+    expect(screen.queryByText('Notifications are off')).toBeNull();
   });
 
   test('resumes once it is granted again', async () => {

@@ -93,7 +93,7 @@ describe('a denied permission', () => {
 
   test('is announced', () => {
     expect(getAnnouncements()).toEqual([
-      'Notifications are turned off. To get reminders, allow notifications for Understory in system settings.',
+      'Notifications are off. To get reminders, allow notifications for Understory in system settings.',
     ]);
   });
 
