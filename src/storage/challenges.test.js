@@ -1,6 +1,12 @@
 import { createTestApp } from '../../test/createTestApp';
 import { buildChallenge, buildGameRound } from '../../test/records';
-import { deleteChallenge, listChallenges, saveChallenge } from './challenges';
+import {
+  addChallenges,
+  deleteChallenge,
+  listChallenges,
+  listChallengeTexts,
+  saveChallenge,
+} from './challenges';
 import { getDraftValue, saveDraft } from './drafts';
 import { getGameRound, saveGameRound } from './gameRounds';
 
@@ -57,4 +63,23 @@ test.each([9, 301])('rejects a text of %i characters', length => {
   expect(() => saveChallenge(database, buildChallenge({ text: 'a'.repeat(length) }))).toThrow(
     'CHECK',
   );
+});
+
+describe('addChallenges', () => {
+  test('lists the new challenges first, in the given order', () => {
+    addChallenges(database, { texts: ['First challenge', 'Second challenge'], context: 'custom' });
+
+    expect(listChallengeTexts(database)).toEqual([
+      'First challenge',
+      'Second challenge',
+      'Why is the queue so long?',
+    ]);
+  });
+
+  test('adds nothing if one row fails', () => {
+    const texts = ['First challenge', 'Why?', 'Third challenge'];
+
+    expect(() => addChallenges(database, { texts, context: 'custom' })).toThrow('CHECK');
+    expect(listChallengeTexts(database)).toEqual(['Why is the queue so long?']);
+  });
 });
