@@ -1,5 +1,5 @@
 import { sanitizeText } from '../domain/text';
-import { insertRow, RECORD_COLUMNS, upsertRow } from './rows';
+import { deleteRecord, insertRow, RECORD_COLUMNS, upsertRow } from './rows';
 
 export function getGroupGame(database, id) {
   const row = database.getRow(
@@ -18,6 +18,29 @@ export function getGroupGame(database, id) {
   return { ...row, teams };
 }
 
+/** Returns a page of games, newest first, without their debrief and their teams' answers. */
+export function listGroupGames(database, { limit, offset }) {
+  const games = database.execute(
+    `SELECT ${RECORD_COLUMNS}, challenge_text AS challengeText FROM group_games
+     ORDER BY created_at DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+  const teamsByGameId = new Map(games.map(game => [game.id, []]));
+  const teamRows = database.execute(
+    `SELECT game_id AS gameId, name, habit_id AS habitId FROM group_game_teams
+     WHERE game_id IN (SELECT value FROM json_each(?)) ORDER BY team_index`,
+    [JSON.stringify(games.map(game => game.id))],
+  );
+  teamRows.forEach(({ gameId, ...team }) => teamsByGameId.get(gameId).push(team));
+  return games.map(game => ({ ...game, teams: teamsByGameId.get(game.id) }));
+}
+
+/** Returns the team names of the newest game, or null if there is no game. */
+export function getLatestTeamNames(database) {
+  const [game] = listGroupGames(database, { limit: 1, offset: 0 });
+  return game ? game.teams.map(team => team.name) : null;
+}
+
 export function saveGroupGame(database, { id, challengeText, debrief, teams }, timestamps) {
   const row = { id, challenge_text: sanitizeText(challengeText), debrief: sanitizeText(debrief) };
   database.runTransaction(() => {
@@ -33,4 +56,8 @@ export function saveGroupGame(database, { id, challengeText, debrief, teams }, t
       }),
     );
   });
+}
+
+export function deleteGroupGame(database, id) {
+  deleteRecord(database, 'group_games', id);
 }
