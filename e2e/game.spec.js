@@ -2,6 +2,7 @@ import {
   getSpinResult,
   openSavedAnswers,
   openScienceChallenge,
+  pasteList,
   spinWheel,
   typeNewChallenge,
 } from './support/gameSteps';
@@ -49,4 +50,20 @@ test('a saved answer is listed after a restart', async ({ app }) => {
   await openSavedAnswers(app);
 
   await expect(app.getText('Deer avoid the banks, so willows grow back.')).toBeVisible();
+});
+
+test('a shared list pastes into a new install as the same list', async ({ app }) => {
+  await pasteList(app, '• Why is the bus late?\n\n"The pond is green.\nWhat changed?"');
+  await app.pressButton('Add 2 challenges');
+  await app.pressButton('Share list');
+  const [{ message }] = await app.getShareRequests();
+
+  await app.launch();
+  await pasteList(app, message);
+  await app.pressButton('Add 2 challenges');
+
+  await expect(app.getButton(/^(Why is|The pond)/)).toHaveText([
+    'Why is the bus late?',
+    'The pond is green.\nWhat changed?',
+  ]);
 });

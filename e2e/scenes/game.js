@@ -2,12 +2,19 @@ import {
   openContext,
   openSavedAnswers,
   openScienceChallenge,
+  pasteList,
   spinWheel,
   typeNewChallenge,
 } from '../support/gameSteps';
 
 const SAMPLE = { fixture: 'sample' };
 const CHALLENGE_TEXT = 'The library is busiest in the week before exams and empty after. Why?';
+const PASTED_LIST = [
+  'Week 3',
+  `1. ${CHALLENGE_TEXT}`,
+  '2. 3 friends share one car, and it is always out of fuel. Why?',
+  `3. ${CHALLENGE_TEXT}`,
+].join('\n');
 
 async function searchAnswers(app, query) {
   await openSavedAnswers(app);
@@ -42,6 +49,10 @@ export const scenes = [
       await app.pressButton('Save');
     },
   },
+  { name: 'game-paste-empty', prepare: app => pasteList(app, '') },
+  { name: 'game-paste-single', prepare: app => pasteList(app, CHALLENGE_TEXT) },
+  { name: 'game-paste-skipped', prepare: app => pasteList(app, PASTED_LIST) },
+  { name: 'game-paste-too-long', prepare: app => pasteList(app, 'Why is it so?\n'.repeat(1001)) },
   { name: 'game-spin', prepare: openScienceChallenge },
   {
     name: 'game-spin-result',

@@ -29,3 +29,9 @@ export async function typeNewChallenge(app, text) {
   await app.pressButton('New challenge');
   await app.fillField('Challenge', text);
 }
+
+export async function pasteList(app, text) {
+  await openContext(app, 'My challenges');
+  await app.pressButton('Paste a list');
+  await app.fillField('Your list', text);
+}

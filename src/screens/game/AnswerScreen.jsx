@@ -2,6 +2,7 @@ import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { ChallengeCard } from '../../components/ChallengeCard';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
@@ -11,7 +12,6 @@ import { useShareText } from '../../hooks/useShareText';
 import { formatFullDate } from '../../localization/formatDate';
 import { deleteGameRound, getGameRound } from '../../storage/gameRounds';
 import { AnswerForm } from './components/AnswerForm';
-import { ChallengeCard } from './components/ChallengeCard';
 import { useRoundEditor } from './useRoundEditor';
 
 export function AnswerScreen({ route }) {

@@ -1,27 +1,37 @@
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faPaste } from '@fortawesome/free-solid-svg-icons/faPaste';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faShuffle } from '@fortawesome/free-solid-svg-icons/faShuffle';
+import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { ScrollingChipGroup } from '../../components/ChipGroup';
+import { ChallengeContextChips } from '../../components/ChallengeContextChips';
+import { ChallengeRow } from '../../components/ChallengeRow';
+import { ChipButton } from '../../components/ChipButton';
 import { EmptyState } from '../../components/EmptyState';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { useApp } from '../../context/AppContext';
-import { CHALLENGE_CONTEXTS } from '../../domain/challengeContexts';
+import { CUSTOM_CONTEXT } from '../../domain/challengeContexts';
+import { formatChallengeList } from '../../domain/challengeList';
+import { useChallenges } from '../../hooks/useChallenges';
+import { useLayout } from '../../hooks/useLayout';
 import { useQuery } from '../../hooks/useQuery';
+import { useShareText } from '../../hooks/useShareText';
+import { listChallengeTexts } from '../../storage/challenges';
 import { summarizeRoundsByChallenge } from '../../storage/gameRounds';
-import { ChallengeRow } from './components/ChallengeRow';
-import { useChallenges } from './useChallenges';
 
 /** With the `habitId` parameter, the chosen challenge is answered with that habit and no spin. */
 export function GameSetupScreen({ navigation, route }) {
   const { context, habitId } = route.params;
   const { t } = useTranslation();
-  const { content } = useApp();
+  const { content, database } = useApp();
+  const { hasLargeText, isNarrow } = useLayout();
+  const shareText = useShareText();
   const { challenges, loadMore, selectRandomChallenge } = useChallenges(context);
   const roundSummaries = useQuery(
     summarizeRoundsByChallenge,
@@ -29,22 +39,46 @@ export function GameSetupScreen({ navigation, route }) {
   );
 
   const playChallenge = challenge => navigation.navigate('Spin', { challenge, habitId });
+  const editChallenge = ({ id }) => navigation.navigate('ChallengeEditor', { challengeId: id });
 
   const subtitle = habitId
     ? t('game.setup.subtitleWithHabit', { title: content.habitsById[habitId].title })
     : t('game.setup.subtitle');
 
+  const pasteButtonProps = {
+    label: t('game.paste.title'),
+    icon: faPaste,
+    onPress: () => navigation.navigate('PasteList'),
+  };
+
   const listHeader = (
     <View className="gap-3 pb-3">
-      <ScreenIntro title={t('game.setup.heading')} subtitle={subtitle} />
-      <View className="-mx-4">
-        <ScrollingChipGroup
-          label={t('game.setup.subject')}
-          options={CHALLENGE_CONTEXTS.map(value => ({ value, label: t(`game.contexts.${value}`) }))}
-          value={context}
-          onChange={value => navigation.setParams({ context: value })}
-        />
+      <View className={`items-start gap-2 ${hasLargeText || isNarrow ? 'flex-col' : 'flex-row'}`}>
+        <View className="shrink grow">
+          <ScreenIntro title={t('game.setup.heading')} subtitle={subtitle} />
+        </View>
+        {!habitId && (
+          <ChipButton
+            label={t('groupPlay.title')}
+            icon={faUserGroup}
+            onPress={() => navigation.navigate('GroupPlay')}
+          />
+        )}
       </View>
+      <ChallengeContextChips
+        value={context}
+        onChange={value => navigation.setParams({ context: value })}
+      />
+      {context === CUSTOM_CONTEXT && challenges.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          <ChipButton {...pasteButtonProps} />
+          <ChipButton
+            label={t('game.setup.shareList')}
+            icon={faShareNodes}
+            onPress={() => shareText(formatChallengeList(listChallengeTexts(database)))}
+          />
+        </View>
+      )}
     </View>
   );
 
@@ -84,14 +118,16 @@ export function GameSetupScreen({ navigation, route }) {
             habitIds={['assumptions', 'leverage', 'perspectives']}
             title={t('game.setup.emptyTitle')}
             message={t('game.setup.emptyMessage')}
-          />
+          >
+            <Button variant="secondary" {...pasteButtonProps} />
+          </EmptyState>
         }
         renderItem={({ item: challenge }) => (
           <ChallengeRow
             challenge={challenge}
             roundSummary={roundSummaries[challenge.id]}
             onPress={() => playChallenge(challenge)}
-            onEdit={() => navigation.navigate('ChallengeEditor', { challengeId: challenge.id })}
+            onEdit={challenge.isCustom ? () => editChallenge(challenge) : undefined}
           />
         )}
       />

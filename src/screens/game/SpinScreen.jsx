@@ -1,19 +1,22 @@
 import { faArrowsSpin } from '@fortawesome/free-solid-svg-icons/faArrowsSpin';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ChallengeCard } from '../../components/ChallengeCard';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
 import { useOverlay } from '../../context/OverlayContext';
 import { selectRandomHabitId } from '../../domain/spinner';
+import { useLayout } from '../../hooks/useLayout';
+import { useWheel } from '../../hooks/useWheel';
 import { createRecordId } from '../../storage/rows';
 import { AnswerForm } from './components/AnswerForm';
-import { ChallengeCard } from './components/ChallengeCard';
 import { SpinStage } from './components/SpinStage';
 import { useRoundEditor } from './useRoundEditor';
-import { useWheel } from './useWheel';
+
+const MIN_HEIGHT_FOR_FULL_FOOTER = 700;
 
 function createRound(challenge, habitId) {
   return {
@@ -31,6 +34,7 @@ export function SpinScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { settings } = useApp();
   const { showToast } = useOverlay();
+  const { hasLargeText, safeHeight } = useLayout();
 
   const editor = useRoundEditor({
     draftId: `spin:${challenge.id}:${fixedHabitId ?? 'wheel'}`,
@@ -61,40 +65,50 @@ export function SpinScreen({ navigation, route }) {
     }
   }
 
-  const answerForm = habitId && (
-    <AnswerForm
-      habitId={habitId}
-      answer={answer}
-      onChangeAnswer={text => editor.updateValue({ answer: text })}
+  const spinAgainButton = !fixedHabitId && (
+    <Button
+      label={t('game.spin.spinAgain')}
+      icon={faArrowsSpin}
+      variant="secondary"
+      onPress={handleSpinAgain}
+    />
+  );
+  const newChallengeButton = (
+    <Button
+      label={t('game.newChallenge')}
+      variant={habitId ? 'plain' : 'secondary'}
+      onPress={() => navigation.popTo('GameSetup', {}, { merge: true })}
     />
   );
 
-  const footer = (
-    <>
-      {habitId && (
-        <SaveFooter editor={editor} label={t('game.answer.save')} onSave={handleSave}>
-          {!fixedHabitId && (
-            <Button
-              label={t('game.spin.spinAgain')}
-              icon={faArrowsSpin}
-              variant="secondary"
-              onPress={handleSpinAgain}
-            />
-          )}
-        </SaveFooter>
-      )}
-      <Button
-        label={t('game.newChallenge')}
-        variant={habitId ? 'plain' : 'secondary'}
-        onPress={() => navigation.popTo('GameSetup', {}, { merge: true })}
+  // Where height is scarce the footer keeps one row, and the other buttons scroll with the form.
+  const isFooterCompact = hasLargeText || safeHeight < MIN_HEIGHT_FOR_FULL_FOOTER;
+
+  const answerForm = habitId && (
+    <View className="gap-3">
+      <AnswerForm
+        habitId={habitId}
+        answer={answer}
+        onChangeAnswer={text => editor.updateValue({ answer: text })}
       />
+      {hasLargeText && spinAgainButton}
+      {isFooterCompact && newChallengeButton}
+    </View>
+  );
+
+  const answerFooter = (
+    <>
+      <SaveFooter editor={editor} label={t('game.answer.save')} onSave={handleSave}>
+        {!hasLargeText && spinAgainButton}
+      </SaveFooter>
+      {!isFooterCompact && newChallengeButton}
     </>
   );
 
   return (
     <Screen
       title={fixedHabitId ? t('game.spin.titleWithHabit') : t('game.spin.title')}
-      footer={footer}
+      footer={habitId ? answerFooter : newChallengeButton}
       footerClassName={habitId && !fixedHabitId ? 'bg-surface' : undefined}
     >
       <ChallengeCard overline={t(`game.contexts.${challenge.context}`)} text={challenge.text} />

@@ -6,9 +6,9 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { AnimatedView } from '../../../components/AnimatedView';
-import { PALETTES } from '../../../constants/theme';
-import { getSegmentIndexAtPointer } from '../../../domain/spinner';
+import { PALETTES } from '../constants/theme';
+import { getSegmentIndexAtPointer } from '../domain/spinner';
+import { AnimatedView } from './AnimatedView';
 
 const TICK_DEGREES = 20;
 

@@ -1,20 +1,21 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Chevron } from '../../../components/Chevron';
-import { HabitStrip } from '../../../components/HabitStrip';
-import { IconButton } from '../../../components/IconButton';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Chevron } from './Chevron';
+import { HabitStrip } from './HabitStrip';
+import { IconButton } from './IconButton';
 
 const MAX_THUMBNAIL_COUNT = 5;
 
+/** With `onEdit`, the row ends with an edit button instead of a chevron. */
 export function ChallengeRow({ challenge, roundSummary, onPress, onEdit }) {
   const { t } = useTranslation();
   return (
     <View className="justify-center">
       <Card
-        className={`flex-row items-center gap-2 py-3.5 pl-4 ${challenge.isCustom ? 'pr-12' : 'pr-3'}`}
+        className={`flex-row items-center gap-2 py-3.5 pl-4 ${onEdit ? 'pr-12' : 'pr-3'}`}
         onPress={onPress}
       >
         <View className="flex-1 gap-2">
@@ -27,10 +28,10 @@ export function ChallengeRow({ challenge, roundSummary, onPress, onEdit }) {
             </HabitStrip>
           )}
         </View>
-        {!challenge.isCustom && <Chevron />}
+        {!onEdit && <Chevron />}
       </Card>
       {/* A sibling of the card, because screen readers cannot reach a button inside a button. */}
-      {challenge.isCustom && (
+      {onEdit && (
         <View className="absolute right-1">
           <IconButton
             label={t('game.setup.editChallenge', { text: challenge.text })}

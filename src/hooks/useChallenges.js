@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useApp } from '../../context/AppContext';
-import { selectRandomItem } from '../../domain/spinner';
-import { usePagedQuery } from '../../hooks/useQuery';
-import { listChallenges } from '../../storage/challenges';
+import { useApp } from '../context/AppContext';
+import { selectRandomItem } from '../domain/spinner';
+import { listChallenges } from '../storage/challenges';
+import { usePagedQuery } from './useQuery';
 
 /** Lists a context's built-in challenges, followed by pages of the user's own. */
 export function useChallenges(context) {

@@ -3,21 +3,22 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AnimatedView } from '../../../components/AnimatedView';
-import { AppPressable } from '../../../components/AppPressable';
-import { AppText } from '../../../components/AppText';
-import { SHADOWS } from '../../../constants/theme';
-import { getPositiveModulo } from '../../../domain/modulo';
-import { getTangentialVelocity } from '../../../domain/spinner';
-import { WheelFace } from './WheelFace';
+import { SHADOWS } from '../constants/theme';
+import { getPositiveModulo } from '../domain/modulo';
+import { getTangentialVelocity } from '../domain/spinner';
+import { AnimatedView } from './AnimatedView';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { WheelFace, WheelHighlight } from './WheelFace';
 import { WheelPointer } from './WheelPointer';
 
 const MIN_FLICK_VELOCITY = 250;
 const HUB_SIZE_RATIO = 0.27;
+const LARGE_WHEEL_SIZE = 440;
 
-/** `wheel` comes from useWheel. `size` is the diameter in points. */
-export function Wheel({ wheel, size, disabled = false }) {
-  const { rotation, opacity, isLocked, isSpinning, startSpin } = wheel;
+/** `wheel` comes from useWheel. `size` is the diameter in points. `dealtHabitIds` are faded. */
+export function Wheel({ wheel, size, dealtHabitIds, disabled = false }) {
+  const { rotation, opacity, highlightOpacity, isLocked, isSpinning, startSpin } = wheel;
   const { t } = useTranslation();
   const radius = size / 2;
 
@@ -51,6 +52,7 @@ export function Wheel({ wheel, size, disabled = false }) {
     opacity: opacity.get(),
     transform: [{ rotate: `${rotation.get().toFixed(2)}deg` }],
   }));
+  const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
 
   return (
     <View className="items-center pt-7">
@@ -63,9 +65,12 @@ export function Wheel({ wheel, size, disabled = false }) {
         >
           <View className="overflow-hidden">
             <AnimatedView style={rotationStyle}>
-              <WheelFace size={size} />
+              <WheelFace size={size} fadedHabitIds={dealtHabitIds} />
             </AnimatedView>
           </View>
+          <AnimatedView aria-hidden className="absolute" style={highlightStyle}>
+            <WheelHighlight size={size} />
+          </AnimatedView>
           <View
             className="absolute rounded-full bg-white p-1.5"
             style={{ width: size * HUB_SIZE_RATIO, height: size * HUB_SIZE_RATIO }}
@@ -77,7 +82,7 @@ export function Wheel({ wheel, size, disabled = false }) {
               onPress={() => startSpin()}
             >
               <AppText
-                variant="header"
+                variant={size >= LARGE_WHEEL_SIZE ? 'display' : 'header'}
                 weight="bold"
                 color="on-primary"
                 maxFontSizeMultiplier={1.2}

@@ -1,9 +1,10 @@
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Overline } from '../../../components/Overline';
-import { useLayout } from '../../../hooks/useLayout';
+import { useLayout } from '../hooks/useLayout';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Overline } from './Overline';
 
-export function ChallengeCard({ overline, text }) {
+/** `children` follow the text. */
+export function ChallengeCard({ overline, text, children }) {
   const { isNarrow } = useLayout();
   return (
     <Card variant="large" className="gap-1 px-[18px] py-4">
@@ -11,6 +12,7 @@ export function ChallengeCard({ overline, text }) {
       <AppText variant={isNarrow ? 'secondary' : 'lead'} weight="semibold">
         {text}
       </AppText>
+      {children}
     </Card>
   );
 }
