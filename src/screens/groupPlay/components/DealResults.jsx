@@ -12,7 +12,7 @@ import { formatTeamHeading } from '../formatDebrief';
 
 const SIZES = {
   regular: { picture: 96, thumbnail: 26, name: 'title', habit: 'heading', detail: 'secondary' },
-  wide: { picture: 184, thumbnail: 36, name: 'display', habit: 'jumbo', detail: 'heading' },
+  wide: { picture: 152, thumbnail: 36, name: 'display', habit: 'jumbo', detail: 'heading' },
 };
 
 function LatestResult({ team, size }) {

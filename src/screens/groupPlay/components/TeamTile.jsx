@@ -57,7 +57,7 @@ export const TeamTile = memo(function TeamTile({ index, team, habit, size: sizeN
           variant={countCharacters(team.name) > MAX_SHORT_NAME_LENGTH ? size.longName : size.title}
           weight="bold"
           color="white"
-          className="flex-1"
+          className="flex-1 py-0.5"
         >
           {team.name}
         </AppText>
