@@ -64,6 +64,15 @@ export const scenes = [
       await spinForTeam(app, 'Foxes to spin');
     },
   },
+  {
+    name: 'group-deal-complete',
+    async prepare(app) {
+      await setUpTeams(app, 2);
+      await app.pressButton('Deal the habits');
+      await spinForTeam(app, 'Herons to spin');
+      await spinForTeam(app, 'Ready to discuss');
+    },
+  },
   { name: 'group-discussion-2-teams', prepare: app => startDiscussion(app, 2) },
   {
     name: 'group-discussion-7-teams',
