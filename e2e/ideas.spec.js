@@ -56,7 +56,7 @@ test('an idea is shared as text with its steps', async ({ app }) => {
   ]);
 });
 
-test('a tablet shows three ideas in a row', async ({ app, page }) => {
+test('a tablet shows the third idea without scrolling', async ({ app, page }) => {
   await page.setViewportSize(DISPLAYS.tablet.viewport);
 
   await app.pressButton(/^Ideas/);
