@@ -23,3 +23,12 @@ export function buildMap(overrides) {
     ...overrides,
   };
 }
+
+/** Returns all 15 links between MAP_HABIT_IDS. */
+export function buildAllLinks(label) {
+  return MAP_HABIT_IDS.flatMap((fromHabitId, index) =>
+    MAP_HABIT_IDS.slice(index + 1).map(toHabitId =>
+      buildLink({ id: `${fromHabitId}/${toHabitId}`, fromHabitId, toHabitId, label }),
+    ),
+  );
+}

@@ -5,6 +5,8 @@ export const MAP_CARD_COUNT = 6;
 export const CANVAS_SIZE = { width: 360, height: 480 };
 export const CARD_SIZE = { width: 92, height: 96 };
 
+const CIRCLE_RADIUS = { x: 0.395, y: 0.375 };
+const SNAP_DISTANCE = 12;
 const CANVAS_MARGIN = 8;
 const MIN_X = (CANVAS_MARGIN + CARD_SIZE.width / 2) / CANVAS_SIZE.width;
 const MIN_Y = (CANVAS_MARGIN + CARD_SIZE.height / 2) / CANVAS_SIZE.height;
@@ -32,8 +34,8 @@ export function clampPosition({ x, y }) {
 export function createCirclePositions(habitIds) {
   return habitIds.map((habitId, index) => {
     const angle = (2 * Math.PI * index) / habitIds.length;
-    const x = 0.5 + Math.sin(angle) * 0.395;
-    const y = 0.5 - Math.cos(angle) * 0.375;
+    const x = 0.5 + Math.sin(angle) * CIRCLE_RADIUS.x;
+    const y = 0.5 - Math.cos(angle) * CIRCLE_RADIUS.y;
     return { habitId, x, y };
   });
 }
@@ -73,4 +75,12 @@ export function hasOverlappingCards(positions) {
   return boxes.some((box, index) =>
     boxes.slice(index + 1).some(otherBox => getOverlapDepth(box, otherBox) > 0),
   );
+}
+
+/** Returns the habit id of the card under or nearest to `point`, or null if none is in reach. */
+export function findCardAtPoint(positions, point) {
+  'worklet';
+  const distances = positions.map(position => getDistanceToBox(point, getCardBox(position)));
+  const minDistance = Math.min(...distances);
+  return minDistance <= SNAP_DISTANCE ? positions[distances.indexOf(minDistance)].habitId : null;
 }

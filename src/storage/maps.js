@@ -1,21 +1,59 @@
 import { sanitizeText } from '../domain/text';
-import { insertRow, RECORD_COLUMNS, upsertRow } from './rows';
+import { deleteRecord, insertRow, RECORD_COLUMNS, upsertRow } from './rows';
+
+const DRAFT_ID_PREFIX = 'map:';
+
+function selectChildren(childRows, id) {
+  return childRows.flatMap(({ mapId, ...child }) => (mapId === id ? [child] : []));
+}
+
+function attachCardsAndLinks(database, mapRows) {
+  const parameters = [JSON.stringify(mapRows.map(row => row.id))];
+  const cardRows = database.execute(
+    `SELECT map_id AS mapId, habit_id AS habitId, x, y
+     FROM map_cards WHERE map_id IN (SELECT value FROM json_each(?)) ORDER BY card_index`,
+    parameters,
+  );
+  const linkRows = database.execute(
+    `SELECT map_id AS mapId, id, from_habit_id AS fromHabitId, to_habit_id AS toHabitId, label
+     FROM map_links WHERE map_id IN (SELECT value FROM json_each(?)) ORDER BY link_index`,
+    parameters,
+  );
+  return mapRows.map(row => ({
+    ...row,
+    positions: selectChildren(cardRows, row.id),
+    links: selectChildren(linkRows, row.id),
+  }));
+}
 
 export function getMap(database, id) {
   const row = database.getRow(`SELECT ${RECORD_COLUMNS}, title FROM maps WHERE id = ?`, [id]);
-  if (!row) {
-    return null;
-  }
-  const positions = database.execute(
-    'SELECT habit_id AS habitId, x, y FROM map_cards WHERE map_id = ? ORDER BY card_index',
-    [id],
+  return row && attachCardsAndLinks(database, [row])[0];
+}
+
+/** Returns a page of maps, latest edit first. */
+export function listMaps(database, { limit, offset }) {
+  const rows = database.execute(
+    `SELECT ${RECORD_COLUMNS}, title FROM maps
+     ORDER BY updated_at DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
   );
-  const links = database.execute(
-    `SELECT id, from_habit_id AS fromHabitId, to_habit_id AS toHabitId, label
-     FROM map_links WHERE map_id = ? ORDER BY link_index`,
-    [id],
+  return attachCardsAndLinks(database, rows);
+}
+
+export function getMapDraftId(mapId) {
+  return DRAFT_ID_PREFIX + mapId;
+}
+
+/** Returns the maps that exist only as drafts, latest edit first, each with `isUnsaved`. */
+export function listUnsavedMaps(database) {
+  const rows = database.execute(
+    `SELECT value FROM drafts
+     WHERE id GLOB ? AND json_extract(value, '$.id') NOT IN (SELECT id FROM maps)
+     ORDER BY updated_at DESC`,
+    [`${DRAFT_ID_PREFIX}*`],
   );
-  return { ...row, positions, links };
+  return rows.map(row => ({ ...JSON.parse(row.value), isUnsaved: true }));
 }
 
 export function saveMap(database, { id, title, positions, links }, timestamps) {
@@ -37,4 +75,8 @@ export function saveMap(database, { id, title, positions, links }, timestamps) {
       }),
     );
   });
+}
+
+export function deleteMap(database, id) {
+  deleteRecord(database, 'maps', id);
 }
