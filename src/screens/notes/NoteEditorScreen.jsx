@@ -1,6 +1,7 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
@@ -17,11 +18,13 @@ function NoteLoader({ noteId, habitId, isExercise }) {
   if (!storedNote && !habitId) {
     return (
       <Screen title={t('notes.editor.title')}>
-        <EmptyState
-          icon={faTrashCan}
-          title={t('notes.editor.missingTitle')}
-          message={t('notes.editor.missingMessage')}
-        />
+        <View className="grow justify-center pb-14">
+          <EmptyState
+            icon={faTrashCan}
+            title={t('notes.editor.missingTitle')}
+            message={t('notes.editor.missingMessage')}
+          />
+        </View>
       </Screen>
     );
   }
