@@ -88,6 +88,10 @@ export const scenes = [
     },
   },
   {
+    name: 'notes-editor-near-limit',
+    prepare: app => writeNote(app, { body: `${BODY}\n\n`.repeat(56) }),
+  },
+  {
     name: 'notes-editor-over-limit',
     prepare: app =>
       writeNote(app, {

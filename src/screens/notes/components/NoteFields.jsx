@@ -7,13 +7,11 @@ import { FIELD_LIMITS } from '../../../constants/fieldLimits';
 import { SaveIndicator } from './SaveIndicator';
 import { UncontrolledTextInput } from './UncontrolledTextInput';
 
-const NEAR_LIMIT_RATIO = 0.9;
+const MIN_BODY_LENGTH_FOR_COUNTER = 9000;
 
-function NearLimitCounter({ characterCount, limit }) {
+function OverLimitCounter({ characterCount, limit }) {
   return (
-    characterCount > limit.max * NEAR_LIMIT_RATIO && (
-      <CharacterCounter characterCount={characterCount} limit={limit} />
-    )
+    characterCount > limit.max && <CharacterCounter characterCount={characterCount} limit={limit} />
   );
 }
 
@@ -22,6 +20,8 @@ export function NoteFields({ autosave, initialNote, minBodyHeight, onFocus }) {
   const { t } = useTranslation();
   const bodyInputRef = useRef(null);
   const { titleLength, bodyLength, problem } = autosave.validation;
+  const isBodyNearLimit =
+    bodyLength >= MIN_BODY_LENGTH_FOR_COUNTER && bodyLength <= FIELD_LIMITS.noteBody.max;
 
   return (
     <>
@@ -41,16 +41,24 @@ export function NoteFields({ autosave, initialNote, minBodyHeight, onFocus }) {
         onFocus={onFocus}
         onBlur={autosave.flushSave}
       />
-      <NearLimitCounter characterCount={titleLength} limit={FIELD_LIMITS.noteTitle} />
+      <OverLimitCounter characterCount={titleLength} limit={FIELD_LIMITS.noteTitle} />
       {autosave.saveError ? (
         <SaveErrorBanner error={autosave.saveError} onRetry={autosave.flushSave} />
       ) : (
-        <View className="px-1">
-          <SaveIndicator
-            isSavePending={autosave.isSavePending}
-            isStored={autosave.isStored}
-            problem={problem}
-          />
+        <View className="flex-row items-center">
+          <View className="flex-1 px-1">
+            <SaveIndicator
+              isSavePending={autosave.isSavePending}
+              isStored={autosave.isStored}
+              problem={problem}
+            />
+          </View>
+          {/* On a row of its own, the counter would cover the caret's line as it appeared. */}
+          {isBodyNearLimit && (
+            <View className="flex-[2]">
+              <CharacterCounter characterCount={bodyLength} limit={FIELD_LIMITS.noteBody} />
+            </View>
+          )}
         </View>
       )}
       {/* With a bounded height the native input scrolls by itself and keeps the caret in view. */}
@@ -66,7 +74,7 @@ export function NoteFields({ autosave, initialNote, minBodyHeight, onFocus }) {
         onFocus={onFocus}
         onBlur={autosave.flushSave}
       />
-      <NearLimitCounter characterCount={bodyLength} limit={FIELD_LIMITS.noteBody} />
+      <OverLimitCounter characterCount={bodyLength} limit={FIELD_LIMITS.noteBody} />
     </>
   );
 }
