@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useApp } from '../../context/AppContext';
 import { getHabitZone, groupHabitIdsByZone } from '../../domain/sortPlacement';
 import { getScrollOffsetForSlot, getSlotCentre } from '../../domain/sortSlots';
@@ -24,10 +24,21 @@ function getDestination({ habitId, drop }, placement, boardLayout) {
  * Tracks the selected card and the moving one. `movement` lasts from the start of a drag, or from
  * the tap on a zone, until the card has settled. `destination` is its slot, once it is dropped.
  */
-export function useCardMovement({ placement, boardLayout, scrollOffsets, onMove }) {
+export function useCardMovement({ placement, boardLayout, dragState, onMove }) {
+  const { activeDrag, scrollOffsets } = dragState;
   const { haptics } = useApp().services;
   const [selectedHabitId, setSelectedHabitId] = useState(null);
   const [movement, setMovement] = useState(null);
+
+  const cancelDrag = useCallback(
+    habitId => {
+      if (activeDrag.get()?.habitId === habitId) {
+        activeDrag.set(null);
+        setMovement(null);
+      }
+    },
+    [activeDrag],
+  );
 
   // Independent of the state above, so that lifting one card does not render the other 13.
   const cardActions = useMemo(() => {
@@ -71,8 +82,8 @@ export function useCardMovement({ placement, boardLayout, scrollOffsets, onMove 
       setMovement(current => (current?.id === movementId ? null : current));
     }
 
-    return { startDrag, dropCard, moveCard, toggleSelection, finishMovement };
-  }, [boardLayout, haptics, onMove, placement, scrollOffsets]);
+    return { startDrag, cancelDrag, dropCard, moveCard, toggleSelection, finishMovement };
+  }, [boardLayout, cancelDrag, haptics, onMove, placement, scrollOffsets]);
 
   const destination = movement?.drop ? getDestination(movement, placement, boardLayout) : null;
   return { selectedHabitId, movement, destination, cardActions };

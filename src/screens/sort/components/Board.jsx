@@ -26,7 +26,7 @@ export function Board({ topic, placement, onMove }) {
   const { selectedHabitId, movement, destination, cardActions } = useCardMovement({
     placement,
     boardLayout,
-    scrollOffsets: dragState.scrollOffsets,
+    dragState,
     onMove,
   });
 

@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -28,6 +28,7 @@ export const BoardCard = memo(function BoardCard({
   onShowQuestions,
 }) {
   const { t } = useTranslation();
+  const { cancelDrag } = cardActions;
   const zoneLayout = boardLayout[zone];
   const { x, y } = getSlotPosition(zoneLayout, index);
   const position = useSharedValue({ x, y });
@@ -51,13 +52,7 @@ export const BoardCard = memo(function BoardCard({
   });
 
   // A card that unmounts during its drag, as when the device rotates, gets no end event.
-  const cancelDrag = useEffectEvent(() => {
-    if (movement && dragState.activeDrag.get()?.habitId === habit.id) {
-      dragState.activeDrag.set(null);
-      cardActions.finishMovement(movement.id);
-    }
-  });
-  useEffect(() => () => cancelDrag(), []);
+  useEffect(() => () => cancelDrag(habit.id), [cancelDrag, habit.id]);
 
   const accessibilityActions = [
     ...ZONES.filter(name => name !== zone).map(name => ({
