@@ -28,7 +28,10 @@ test('a change of phone by backup, reset and restore', async ({ app, page }) => 
   });
 
   await test.step('restore on the new phone', async () => {
-    await app.launch({ fixture: 'empty' });
+    // The preview keeps its settings in localStorage. Without them it starts as a new install.
+    await page.evaluate(() => localStorage.clear());
+    await app.relaunch();
+    await app.pressButton('Skip');
     await app.pressButton('Settings');
     await chooseBackup(app, file);
     await expect(app.getText('12 new')).toBeVisible();

@@ -33,7 +33,8 @@ function createTableQueries(table) {
 /**
  * Everything that a backup holds, in the order of writing: a challenge precedes its rounds and a
  * topic its sessions. `name` is the key in the file. Unsaved changes to a record of a type with an
- * `editorName` are in the draft `<editorName>:<id>`.
+ * `editorName` are in the draft `<editorName>:<id>`. A sort board's draft belongs to its topic,
+ * not to one session, so a restore keeps it.
  */
 export const RECORD_TYPES = [
   {

@@ -71,16 +71,20 @@ describe('records', () => {
 });
 
 describe('drafts', () => {
-  test.each(['note:note-a', 'challenge:challenge-a', 'answer:round-a', 'map:map-a'])(
-    'drops the draft %s when the restored record is a later edit',
-    draftId => {
-      saveDraft(database, { id: draftId, value: LOCAL_DRAFT }, EARLIER);
+  test.each([
+    'note:note-a',
+    'challenge:challenge-a',
+    'answer:round-a',
+    'groupGame:game-a',
+    'sortTopic:topic-a',
+    'map:map-a',
+  ])('drops the draft %s when the restored record is a later edit', draftId => {
+    saveDraft(database, { id: draftId, value: LOCAL_DRAFT }, EARLIER);
 
-      restoreBackup(app, version1Backup);
+    restoreBackup(app, version1Backup);
 
-      expect(getDraftValue(database, draftId)).toBeNull();
-    },
-  );
+    expect(getDraftValue(database, draftId)).toBeNull();
+  });
 
   test('keeps a draft that is later than the restored record', () => {
     saveDraft(database, { id: 'note:note-1', value: LOCAL_DRAFT }, LATER);
