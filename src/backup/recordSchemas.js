@@ -4,6 +4,7 @@ import { CHALLENGE_CONTEXTS } from '../domain/challengeContexts';
 import { HABIT_IDS } from '../domain/habitIds';
 import { isValidMap } from '../domain/mapValidation';
 import { validateNote } from '../domain/note';
+import { TEAM_COUNT } from '../domain/teams';
 import { isWithinLimit } from '../domain/text';
 
 const idSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/));
@@ -107,7 +108,7 @@ export const groupGameSchema = createRecordSchema({
         answer: createTextSchema(FIELD_LIMITS.answer),
       }),
     ),
-    v.minLength(2),
+    v.minLength(TEAM_COUNT.min),
     v.check(teams => areDistinct(teams.map(team => team.habitId))),
   ),
 });
