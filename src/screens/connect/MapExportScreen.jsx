@@ -68,7 +68,8 @@ export function MapExportScreen({ route }) {
         {t('connect.export.pictureCaption')}
       </AppText>
       <SectionHeading title={t('connect.export.summary')} className="mt-2" />
-      <Card className="p-4">
+      {/* A hardware keyboard can scroll only to content that takes focus. */}
+      <Card tabIndex={0} className="p-4">
         <AppText selectable variant="secondary" color="foreground-secondary">
           {summary}
         </AppText>
