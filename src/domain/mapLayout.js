@@ -1,8 +1,9 @@
+import { FIELD_LIMITS } from '../constants/fieldLimits';
 import { findMinimum } from './findMinimum';
 import { getCardBox, getDistanceToBox, getOverlapDepth, isBoxOnCanvas } from './mapGeometry';
 import { getDistanceToLine, getPointOnLine, routeLines } from './mapLines';
-import { sanitizeText } from './text';
-import { estimateTextWidth, wrapText } from './textWrapping';
+import { isWithinLimit, sanitizeText } from './text';
+import { wrapText } from './textWrapping';
 
 export const LABEL_METRICS = { fontSize: 13, lineHeight: 16, paddingX: 8, paddingY: 4 };
 export const BADGE_SIZE = { width: 24, height: 24 };
@@ -36,8 +37,8 @@ function measureLabel(text, maxWidth) {
   const { fontSize, lineHeight, paddingX, paddingY } = LABEL_METRICS;
   const rows = wrapText(text, { fontSize, maxWidth });
   return {
-    rows,
-    width: Math.max(...rows.map(row => estimateTextWidth(row, fontSize))) + 2 * paddingX,
+    rows: rows.map(row => row.text),
+    width: Math.max(...rows.map(row => row.width)) + 2 * paddingX,
     height: rows.length * lineHeight + 2 * paddingY,
   };
 }
@@ -47,6 +48,10 @@ function createBoxOnLine(size, line, progress) {
 }
 
 function findLabelBox(line, { cardBoxes, markers, otherLines }) {
+  // A paste is never cut, so an unsaved label can be too long to measure on each keystroke.
+  if (!isWithinLimit(line.link.label, FIELD_LIMITS.linkLabel)) {
+    return undefined;
+  }
   const isFree = box =>
     isBoxOnCanvas(box) &&
     sumOverlapDepths(box, cardBoxes) === 0 &&

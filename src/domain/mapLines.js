@@ -51,8 +51,7 @@ function countHiddenPoints(line, cardBoxes) {
 
 // A straight line behind a third card would read as two links to that card.
 function selectBend(start, end, otherCardBoxes) {
-  const getCost = bend => countHiddenPoints({ start, end, bend }, otherCardBoxes);
-  return BENDS.find(bend => getCost(bend) === 0) ?? findMinimum(BENDS, getCost);
+  return findMinimum(BENDS, bend => countHiddenPoints({ start, end, bend }, otherCardBoxes));
 }
 
 /** Returns a line for each link, with its `link` and the `points` of an approximating polyline. */

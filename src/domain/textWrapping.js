@@ -1,4 +1,4 @@
-// Upper estimates of Reddit Sans glyph widths, in ems. Other scripts and emoji are the widest.
+// Estimates of Reddit Sans glyph widths, in ems. Other scripts and emoji are the widest.
 const GLYPH_WIDTHS = [
   { pattern: /[ ijlI.,:;!'’]/, width: 0.29 },
   { pattern: /[frt]/, width: 0.41 },
@@ -12,21 +12,25 @@ function estimateGlyphWidth(character) {
   return GLYPH_WIDTHS.find(({ pattern }) => pattern.test(character))?.width ?? MAX_GLYPH_WIDTH;
 }
 
-/** An estimate, unlike a native measurement, gives the same layout on every display. */
-export function estimateTextWidth(text, fontSize) {
+function estimateTextWidth(text, fontSize) {
   return fontSize * [...text].reduce((sum, character) => sum + estimateGlyphWidth(character), 0);
 }
 
-/** Splits `text` into rows at spaces. A word wider than `maxWidth` has a row to itself. */
+/**
+ * Splits `text` at spaces into rows of `{ text, width }`. A word wider than `maxWidth` has a row to
+ * itself. Estimated widths, unlike native measurements, give the same rows on every display.
+ */
 export function wrapText(text, { fontSize, maxWidth }) {
-  const [firstWord, ...otherWords] = text.trim().split(/\s+/);
-  const rows = [firstWord];
-  for (const word of otherWords) {
-    const extendedRow = `${rows.at(-1)} ${word}`;
-    if (estimateTextWidth(extendedRow, fontSize) <= maxWidth) {
-      rows[rows.length - 1] = extendedRow;
+  const spaceWidth = estimateTextWidth(' ', fontSize);
+  const rows = [];
+  for (const word of text.split(/\s+/)) {
+    const wordWidth = estimateTextWidth(word, fontSize);
+    const lastRow = rows.at(-1);
+    if (lastRow && lastRow.width + spaceWidth + wordWidth <= maxWidth) {
+      lastRow.text += ` ${word}`;
+      lastRow.width += spaceWidth + wordWidth;
     } else {
-      rows.push(word);
+      rows.push({ text: word, width: wordWidth });
     }
   }
   return rows;
