@@ -78,13 +78,13 @@ export function Wheel({ wheel, size, dealtHabitIds, disabled = false }) {
             <AppPressable
               aria-busy={isSpinning}
               disabled={disabled}
-              className="flex-1 items-center justify-center rounded-full bg-primary"
+              className={`flex-1 items-center justify-center rounded-full ${disabled ? 'bg-outline' : 'bg-primary'}`}
               onPress={() => startSpin()}
             >
               <AppText
                 variant={size >= LARGE_WHEEL_SIZE ? 'display' : 'header'}
                 weight="bold"
-                color="on-primary"
+                color={disabled ? 'foreground-muted' : 'on-primary'}
                 maxFontSizeMultiplier={1.2}
               >
                 {t('game.spin.spin')}

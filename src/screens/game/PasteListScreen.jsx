@@ -1,11 +1,8 @@
-import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -65,6 +62,7 @@ export function PasteListScreen() {
   const list = parseList(editor.value.text);
   const count = getNewChallengeTexts(list).length;
   const countOptions = { count, formattedCount: formatNumber(count) };
+  const isTooLong = list.lineCount > MAX_LIST_LINE_COUNT;
 
   function handleSave() {
     if (editor.saveValue()) {
@@ -91,27 +89,24 @@ export function PasteListScreen() {
         value={editor.value.text}
         onChangeText={text => editor.updateValue({ text })}
       />
+      {/* The keyboard can cover the preview, so a problem is also stated beside the field. */}
+      {count < list.lineCount && (
+        <AppText
+          role="alert"
+          variant="caption"
+          weight="semibold"
+          color="error"
+          className="-mt-1 px-1"
+        >
+          {isTooLong ? editor.validationMessage : t('game.paste.hasSkippedLines')}
+        </AppText>
+      )}
       <SubjectPicker
         value={editor.value.context}
         onChange={context => editor.updateValue({ context })}
       />
     </View>
   );
-
-  const emptyState =
-    list.lineCount > MAX_LIST_LINE_COUNT ? (
-      <EmptyState
-        icon={faTriangleExclamation}
-        title={t('game.paste.tooManyTitle')}
-        message={editor.validationMessage}
-      />
-    ) : (
-      <EmptyState
-        icon={faListCheck}
-        title={t('game.paste.emptyTitle')}
-        message={t('game.paste.emptyMessage')}
-      />
-    );
 
   return (
     <Screen
@@ -121,7 +116,7 @@ export function PasteListScreen() {
         <SaveFooter editor={editor} label={t('game.paste.add', countOptions)} onSave={handleSave} />
       }
     >
-      <PastePreview lines={list.lines} header={form} emptyState={emptyState} />
+      <PastePreview lines={list.lines} header={form} />
     </Screen>
   );
 }

@@ -55,6 +55,6 @@ test('a double tap adds each challenge once', async () => {
 test('refuses more than 1,000 lines', async () => {
   await fillField('Your list', 'Why is the bus late?\n'.repeat(1001));
 
-  expect(screen.getByText(/It has 1,001 lines, and the limit is 1,000/)).toBeOnTheScreen();
+  expect(screen.getByText(/has 1,001 lines, and the limit is 1,000/)).toBeOnTheScreen();
   expect(getButton('Add challenges')).toBeDisabled();
 });

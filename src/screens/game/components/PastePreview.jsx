@@ -1,10 +1,12 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { RecordList } from '../../../components/RecordList';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -47,7 +49,7 @@ function LineRow({ line }) {
 }
 
 /** Lists parsed `lines`: first those that the user can fix, then duplicates, then new challenges. */
-export function PastePreview({ lines, header, emptyState }) {
+export function PastePreview({ lines, header }) {
   const { t } = useTranslation();
 
   function buildSection(headingKey, statuses) {
@@ -66,7 +68,13 @@ export function PastePreview({ lines, header, emptyState }) {
       keyExtractor={item => item.heading ?? String(item.lineNumber)}
       getItemType={item => (item.heading ? 'heading' : 'line')}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        <EmptyState
+          icon={faListCheck}
+          title={t('game.paste.emptyTitle')}
+          message={t('game.paste.emptyMessage')}
+        />
+      }
       renderItem={({ item }) =>
         item.heading ? <SectionHeading title={item.heading} /> : <LineRow line={item} />
       }
