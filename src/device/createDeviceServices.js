@@ -1,4 +1,6 @@
 import { Platform } from 'react-native';
+import { CONTENT_STORE_URL } from '../constants/configuration';
+import { createHttpContentSource } from '../content/httpContentSource';
 import { createAppearance } from './appearance';
 import { openDatabase } from './database';
 import { DialogTimePicker } from './DialogTimePicker';
@@ -21,7 +23,7 @@ export function createDeviceServices() {
     openDatabase,
     keyValueStore: createKeyValueStore(),
     fileSystem: createFileSystem(),
-    contentSource: null,
+    contentSource: CONTENT_STORE_URL ? createHttpContentSource(CONTENT_STORE_URL) : null,
     notifications: createNotifications(),
     share: createShare(),
     documents: createDocuments(),
