@@ -8,7 +8,7 @@ import {
   getNoteDraft,
   listNoteDraftIds,
   saveNoteDraft,
-} from '../storage/noteDraftRecords';
+} from '../storage/noteDrafts';
 import { getNote, saveNote } from '../storage/notes';
 import { getSortSession, saveSortSession } from '../storage/sortSessions';
 import { getSortTopic, saveSortTopic } from '../storage/sortTopics';

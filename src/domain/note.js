@@ -1,5 +1,5 @@
 import { FIELD_LIMITS } from '../constants/fieldLimits';
-import { countCharacters } from './text';
+import { countCharacters, normalizeSearchText, sanitizeText } from './text';
 
 /**
  * Returns `{ titleLength, bodyLength, problem }`. `problem` is null for a valid note, and otherwise
@@ -17,4 +17,11 @@ export function validateNote({ title, body }) {
     problem = titleLength > 0 ? 'bodyMissing' : 'blank';
   }
   return { titleLength, bodyLength, problem };
+}
+
+/** Returns `{ title, body, searchText }` as they are stored. */
+export function buildNoteTextFields(note) {
+  const title = sanitizeText(note.title);
+  const body = sanitizeText(note.body);
+  return { title, body, searchText: normalizeSearchText(`${title}\n${body}`) };
 }

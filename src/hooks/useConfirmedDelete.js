@@ -1,28 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../context/OverlayContext';
-import { describeWriteError } from '../localization/describeWriteError';
+import { useDelete } from './useDelete';
 
-/** Returns a function that asks, calls `performDelete`, and resolves to whether it succeeded. */
+/** Like useDelete, after a dialog with `title` and `message`. Resolves to false on cancel. */
 export function useConfirmedDelete() {
   const { t } = useTranslation();
-  const { showDialog, showToast } = useOverlay();
+  const { showDialog } = useOverlay();
+  const attemptDelete = useDelete();
 
-  return async function confirmDelete({ title, message, successMessage, performDelete }) {
+  return async function confirmDelete({ title, message, ...deletion }) {
     const actionId = await showDialog({
       title,
       message,
       actions: [{ id: 'delete', label: t('common.delete'), variant: 'destructive' }],
     });
-    if (actionId !== 'delete') {
-      return false;
-    }
-    try {
-      performDelete();
-    } catch (error) {
-      showToast(t('common.writeError.notDeleted', { cause: describeWriteError(error) }), 'error');
-      return false;
-    }
-    showToast(successMessage);
-    return true;
+    return actionId === 'delete' && attemptDelete(deletion);
   };
 }

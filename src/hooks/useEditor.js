@@ -14,8 +14,9 @@ import { useLeaveGuard } from './useLeaveGuard';
  * - `initialValue`: a JSON object, or a function that returns one. Read once.
  * - `getValidationMessage(value)`: why `value` cannot be saved, or null.
  * - `writeValue(value)`: stores `value` synchronously. Runs inside a transaction.
+ * - `onSaved()`: runs after each committed save, including one from the leave dialog.
  */
-export function useEditor({ draftId, initialValue, getValidationMessage, writeValue }) {
+export function useEditor({ draftId, initialValue, getValidationMessage, writeValue, onSaved }) {
   const { t } = useTranslation();
   const { database } = useApp();
   const { showDialog, showToast } = useOverlay();
@@ -79,6 +80,7 @@ export function useEditor({ draftId, initialValue, getValidationMessage, writeVa
     );
     if (isSaved) {
       resetValue(value);
+      onSaved?.();
     }
     return isSaved;
   }

@@ -1,27 +1,9 @@
-import { validateNote } from '../domain/note';
-import { normalizeSearchText, sanitizeText } from '../domain/text';
-import { deleteDraft, saveDraft } from './drafts';
+import { buildNoteTextFields, validateNote } from '../domain/note';
+import { deleteNoteDraft, getNoteDraft, NOTE_DRAFTS, saveNoteDraft } from './noteDrafts';
 import { deleteRecord, RECORD_COLUMNS, upsertRow } from './rows';
 import { buildSearchCondition } from './searchCondition';
 
 const PREVIEW_LENGTH = 400;
-
-// Text that is not a valid note is kept in the drafts table, with or without a row in notes.
-const NOTE_DRAFTS = `(
-  SELECT substr(id, length('note:') + 1) AS id, updated_at, value ->> 'habitId' AS habit_id,
-    value ->> 'title' AS title, value ->> 'body' AS body, value ->> 'searchText' AS search_text
-  FROM drafts WHERE drafts.id GLOB 'note:*'
-)`;
-
-function getDraftId(noteId) {
-  return `note:${noteId}`;
-}
-
-function buildTextFields(note) {
-  const title = sanitizeText(note.title);
-  const body = sanitizeText(note.body);
-  return { title, body, searchText: normalizeSearchText(`${title}\n${body}`) };
-}
 
 /** Returns the last valid version of a note. */
 export function getNote(database, id) {
@@ -33,12 +15,7 @@ export function getNote(database, id) {
 
 /** Returns the note's draft if it has one, and otherwise the note. */
 export function getLatestNoteVersion(database, id) {
-  const draft = database.getRow(
-    `SELECT id, updated_at AS updatedAt, habit_id AS habitId, title, body
-     FROM ${NOTE_DRAFTS} WHERE id = ?`,
-    [id],
-  );
-  return draft ?? getNote(database, id);
+  return getNoteDraft(database, id) ?? getNote(database, id);
 }
 
 /** Returns the number of listed notes of each habit that has any, keyed by habit id. */
@@ -92,7 +69,7 @@ export function listNotes(database, { habitIds, query, habitTitlesById, limit, o
 }
 
 export function saveNote(database, note, timestamps) {
-  const { title, body, searchText } = buildTextFields(note);
+  const { title, body, searchText } = buildNoteTextFields(note);
   const row = { id: note.id, habit_id: note.habitId, title, body, search_text: searchText };
   upsertRow(database, 'notes', row, timestamps);
 }
@@ -100,20 +77,16 @@ export function saveNote(database, note, timestamps) {
 /** Stores valid text as the note and invalid text as its draft. Blank text is never stored. */
 export function saveNoteOrDraft(database, note) {
   const { problem } = validateNote(note);
-  const draftId = getDraftId(note.id);
   if (problem === null) {
     database.runTransaction(() => {
       saveNote(database, note);
-      deleteDraft(database, draftId);
+      deleteNoteDraft(database, note.id);
     });
   } else if (problem !== 'blank') {
-    saveDraft(database, {
-      id: draftId,
-      value: { habitId: note.habitId, ...buildTextFields(note) },
-    });
+    saveNoteDraft(database, note);
   } else if (getNote(database, note.id) && getLatestNoteVersion(database, note.id).body === '') {
     // Erasing the body before the title left a draft that would hide the note's last text.
-    deleteDraft(database, draftId);
+    deleteNoteDraft(database, note.id);
   }
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useApp } from '../../context/AppContext';
 import { useOverlay } from '../../context/OverlayContext';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
+import { useDelete } from '../../hooks/useDelete';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { describeWriteError } from '../../localization/describeWriteError';
 import { deleteNote } from '../../storage/notes';
@@ -17,8 +18,13 @@ function isEmptied({ isStored, validation }) {
 export function useNoteExit(noteId, autosave) {
   const { t } = useTranslation();
   const { database } = useApp();
-  const { showDialog, showToast } = useOverlay();
+  const { showDialog } = useOverlay();
+  const attemptDelete = useDelete();
   const confirmDelete = useConfirmedDelete();
+  const deletion = {
+    successMessage: t('notes.editor.deleted'),
+    performDelete: () => deleteNote(database, noteId),
+  };
 
   async function confirmDiscard(saveError) {
     const actionId = await showDialog({
@@ -44,17 +50,7 @@ export function useNoteExit(noteId, autosave) {
       ],
       cancelLabel: t('common.unsaved.keepEditing'),
     });
-    if (actionId !== 'delete') {
-      return actionId === 'keep';
-    }
-    try {
-      deleteNote(database, noteId);
-    } catch (error) {
-      showToast(t('common.writeError.notDeleted', { cause: describeWriteError(error) }), 'error');
-      return false;
-    }
-    showToast(t('notes.editor.deleted'));
-    return true;
+    return actionId === 'delete' ? attemptDelete(deletion) : actionId === 'keep';
   }
 
   function confirmLeave() {
@@ -73,8 +69,7 @@ export function useNoteExit(noteId, autosave) {
     const isDeleted = await confirmDelete({
       title: t('notes.editor.deleteTitle'),
       message: t('notes.editor.deleteMessage'),
-      successMessage: t('notes.editor.deleted'),
-      performDelete: () => deleteNote(database, noteId),
+      ...deletion,
     });
     if (isDeleted) {
       autosave.discardChanges();

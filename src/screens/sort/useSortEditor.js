@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '../../context/AppContext';
 import { useOverlay } from '../../context/OverlayContext';
@@ -22,32 +22,19 @@ export function useSortEditor(topic, suggestedRightHabitIds) {
   const { showToast } = useOverlay();
   const offerReminders = useReminderOffer();
   const latestSession = useQuery(getLatestSortSession, topic.id);
-  const [saveAttemptCount, setSaveAttemptCount] = useState(0);
 
   const editor = useEditor({
     draftId: `sort:${topic.id}`,
     initialValue: createEditorValue(latestSession),
-    writeValue(value) {
-      setSaveAttemptCount(count => count + 1);
-      saveSortPlacement(database, topic, value);
+    writeValue: value => saveSortPlacement(database, topic, value),
+    onSaved() {
+      showToast(t('sort.board.saved'));
+      if (topic.id === REMINDERS_TOPIC_ID) {
+        offerReminders();
+      }
     },
   });
   const { setValue } = editor;
-
-  // The unsaved-changes dialog also saves, and writeValue returns before the commit can fail.
-  const handleSaveAttempt = useEffectEvent(async () => {
-    if (!editor.saveError) {
-      showToast(t('sort.board.saved'));
-      if (topic.id === REMINDERS_TOPIC_ID) {
-        await offerReminders();
-      }
-    }
-  });
-  useEffect(() => {
-    if (saveAttemptCount > 0) {
-      handleSaveAttempt();
-    }
-  }, [saveAttemptCount]);
 
   // The latest session can be deleted from the history while the board is mounted below it.
   const handleLatestSessionChange = useEffectEvent(() => {
