@@ -1,4 +1,5 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -74,11 +75,7 @@ function SheetPanel({ title, footer, onClose, children }) {
   );
 }
 
-/**
- * The app's only native modal. It is open while mounted. iOS cannot present one modal while it
- * dismisses another, so change an open sheet's content instead of swapping sheets.
- */
-export function BottomSheet(panelProps) {
+function SheetModal(panelProps) {
   const { title, onClose } = panelProps;
   const { colorScheme } = useTheme();
   const { dialog, setIsSheetOpen } = useOverlayState();
@@ -124,4 +121,12 @@ export function BottomSheet(panelProps) {
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/**
+ * The app's only native modal. It is open while it is mounted on the focused screen. iOS cannot
+ * present one modal while it dismisses another, so change a sheet's content instead of swapping.
+ */
+export function BottomSheet(props) {
+  return useIsFocused() && <SheetModal {...props} />;
 }

@@ -11,10 +11,16 @@ export function CharacterCounter({ characterCount, limit, errorMessage }) {
   const lengthMessage = characterCount > 0 ? describeLengthProblem(characterCount, limit) : null;
   return (
     <View className="flex-row gap-3 px-1">
-      <AppText variant="caption" color={color} className="flex-1" aria-live="polite">
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={1.4}
+        className="flex-1"
+        aria-live="polite"
+      >
         {errorMessage ?? lengthMessage}
       </AppText>
-      <AppText variant="caption" color={color}>
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={1.4}>
         {t('common.counter.count', {
           characterCount: formatNumber(characterCount),
           max: formatNumber(limit.max),

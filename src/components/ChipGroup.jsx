@@ -1,10 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { GUTTER } from '../constants/theme';
+import { useLayout } from '../hooks/useLayout';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
-
-// Keeps part of the previous chip visible, to show that the row scrolls.
-const SELECTED_CHIP_INSET = 120;
 
 function Chip({ label, leading, isSelected, ...pressableProps }) {
   return (
@@ -55,24 +54,39 @@ export function ChipGroup({
 
 /** A ChipGroup on one line that scrolls, includes the screen gutter and follows the selection. */
 export function ScrollingChipGroup(props) {
+  const { contentWidth } = useLayout();
   const scrollViewRef = useRef(null);
-  const [offsetsByValue, setOffsetsByValue] = useState({});
-  const selectedOffset = offsetsByValue[props.value] ?? 0;
+  const layoutsByValueRef = useRef(new Map());
+
+  const centreChip = useCallback(
+    ({ x, width }) =>
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, x - GUTTER - (contentWidth - width) / 2) }),
+    [contentWidth],
+  );
+
+  function handleChipLayout(value, layout) {
+    layoutsByValueRef.current.set(value, layout);
+    if (value === props.value) {
+      centreChip(layout);
+    }
+  }
 
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
-  }, [selectedOffset]);
+    const layout = layoutsByValueRef.current.get(props.value);
+    if (layout) {
+      centreChip(layout);
+    }
+  }, [centreChip, props.value]);
 
   return (
     <View>
-      <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
-        <ChipGroup
-          {...props}
-          className="px-4"
-          onChipLayout={(value, { x }) =>
-            setOffsetsByValue(offsets => ({ ...offsets, [value]: x }))
-          }
-        />
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
+        <ChipGroup {...props} className="px-4" onChipLayout={handleChipLayout} />
       </ScrollView>
     </View>
   );

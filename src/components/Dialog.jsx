@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,18 @@ import { AnimatedView } from './AnimatedView';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Absorbs the second half of a double tap, which could land on a destructive button. */
+function DoubleTapGuard() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive && <View collapsable={false} className="absolute inset-0" />;
+}
 
 /** Opened through `showDialog` of useOverlay. */
 export function Dialog({ title, message, actions, cancelLabel, onClose }) {
@@ -66,6 +78,7 @@ export function Dialog({ title, message, actions, cancelLabel, onClose }) {
           </View>
         </ScrollView>
       </AnimatedView>
+      <DoubleTapGuard key={title} />
     </View>
   );
 }

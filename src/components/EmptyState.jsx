@@ -42,10 +42,14 @@ function CardFan({ habitIds }) {
 }
 
 /** Illustrated by the cards of three `habitIds`, or by `icon`. `children` are its buttons. */
-export function EmptyState({ title, message, habitIds, icon, children }) {
+export function EmptyState({ title, message, habitIds, icon, accent, children }) {
   return (
     <Card variant="large" className="items-center gap-5 px-6 pb-7 pt-8">
-      {habitIds ? <CardFan habitIds={habitIds} /> : <IconBadge icon={icon} size={64} />}
+      {habitIds ? (
+        <CardFan habitIds={habitIds} />
+      ) : (
+        <IconBadge icon={icon} accent={accent} size={64} />
+      )}
       <View className="gap-1.5">
         <AppText
           role="heading"

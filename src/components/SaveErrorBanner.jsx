@@ -8,9 +8,9 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 
 /** Renders nothing while `error` is null. Pass `onRetry` where no Save button can retry. */
-export function SaveErrorBanner({ error, onRetry }) {
+export function SaveErrorBanner({ error, titleKey = 'common.writeError.notSaved', onRetry }) {
   const { t } = useTranslation();
-  const title = t('common.writeError.notSaved');
+  const title = t(titleKey);
   const cause = error && describeWriteError(error);
 
   useEffect(() => {
@@ -25,10 +25,10 @@ export function SaveErrorBanner({ error, onRetry }) {
   return (
     <View
       role="alert"
-      className="flex-row items-center gap-3 rounded-card bg-error-container px-4 py-2.5"
+      className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-card bg-error-container px-4 py-2.5"
     >
       <Icon icon={faTriangleExclamation} color="error" />
-      <View className="flex-1">
+      <View className="min-w-[55%] flex-1">
         <AppText variant="secondary" weight="bold" color="error" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>

@@ -14,6 +14,7 @@ export function RefusedFile({ fileName, problem }) {
   return (
     <View className="grow justify-center gap-3">
       <EmptyState
+        accent="coral"
         icon={problem.kind === 'newer' ? faCircleArrowUp : faFileCircleExclamation}
         title={t(`backup.problem.${problem.kind}.title`)}
         message={`${describeProblem(problem)} ${t(`backup.problem.${problem.kind}.advice`)}`}

@@ -45,7 +45,7 @@ export function RestoreFooter({ step, busyTask, writeError, onChooseFile, onConf
 
   return (
     <>
-      <SaveErrorBanner error={writeError} />
+      <SaveErrorBanner titleKey="backup.restore.failed" error={writeError} />
       <Button {...buttonsByStep[step]} />
     </>
   );
