@@ -1,5 +1,5 @@
 /** In the order of the circle: clockwise from the top. */
-export const HABIT_TITLES = [
+const HABIT_TITLES = [
   'Watch for patterns',
   'Follow the loop',
   'Test assumptions',

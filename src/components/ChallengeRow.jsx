@@ -1,11 +1,10 @@
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { CardEditButton } from './CardEditButton';
 import { Chevron } from './Chevron';
 import { HabitStrip } from './HabitStrip';
-import { IconButton } from './IconButton';
 
 const MAX_THUMBNAIL_COUNT = 5;
 
@@ -30,17 +29,11 @@ export function ChallengeRow({ challenge, roundSummary, onPress, onEdit }) {
         </View>
         {!onEdit && <Chevron />}
       </Card>
-      {/* A sibling of the card, because screen readers cannot reach a button inside a button. */}
       {onEdit && (
-        <View className="absolute right-1">
-          <IconButton
-            label={t('game.setup.editChallenge', { text: challenge.text })}
-            icon={faPen}
-            size={16}
-            color="primary"
-            onPress={onEdit}
-          />
-        </View>
+        <CardEditButton
+          label={t('game.setup.editChallenge', { text: challenge.text })}
+          onPress={onEdit}
+        />
       )}
     </View>
   );

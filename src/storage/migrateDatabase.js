@@ -6,7 +6,7 @@ import { MAP_TABLES } from './migrations/005-maps';
 import { GROUP_GAME_TABLES } from './migrations/006-group-games';
 
 /** The statements at index N raise user_version to N + 1. Never edit a released migration. */
-export const MIGRATIONS = [
+const MIGRATIONS = [
   CORE_TABLES,
   GAME_TABLES,
   NOTE_TABLES,

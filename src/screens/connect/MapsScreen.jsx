@@ -1,8 +1,7 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyScreen } from '../../components/EmptyScreen';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { usePagedQuery, useQuery } from '../../hooks/useQuery';
@@ -25,17 +24,14 @@ export function MapsScreen({ navigation }) {
 
   if (maps.length === 0) {
     return (
-      <Screen title={t('connect.title')}>
-        <View className="grow justify-center pb-14">
-          <EmptyState
-            habitIds={['change-over-time', 'feedback-loops', 'consequences']}
-            title={t('connect.list.emptyTitle')}
-            message={t('connect.list.emptyMessage')}
-          >
-            {newMapButton}
-          </EmptyState>
-        </View>
-      </Screen>
+      <EmptyScreen
+        screenTitle={t('connect.title')}
+        habitIds={['change-over-time', 'feedback-loops', 'consequences']}
+        title={t('connect.list.emptyTitle')}
+        message={t('connect.list.emptyMessage')}
+      >
+        {newMapButton}
+      </EmptyScreen>
     );
   }
 

@@ -3,6 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { EmptyScreen } from '../../components/EmptyScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
@@ -23,17 +24,14 @@ export function SavedAnswersScreen({ navigation }) {
 
   if (rounds.length === 0 && query === '') {
     return (
-      <Screen title={t('game.savedAnswers.title')}>
-        <View className="grow justify-center pb-14">
-          <EmptyState
-            habitIds={['big-picture', 'iteration', 'delays']}
-            title={t('game.savedAnswers.emptyTitle')}
-            message={t('game.savedAnswers.emptyMessage')}
-          >
-            <Button label={t('game.setup.heading')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        </View>
-      </Screen>
+      <EmptyScreen
+        screenTitle={t('game.savedAnswers.title')}
+        habitIds={['big-picture', 'iteration', 'delays']}
+        title={t('game.savedAnswers.emptyTitle')}
+        message={t('game.savedAnswers.emptyMessage')}
+      >
+        <Button label={t('game.setup.heading')} onPress={() => navigation.goBack()} />
+      </EmptyScreen>
     );
   }
 

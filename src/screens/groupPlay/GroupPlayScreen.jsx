@@ -3,7 +3,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyScreen } from '../../components/EmptyScreen';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro';
@@ -36,15 +36,14 @@ export function GroupPlayScreen({ navigation }) {
 
   if (games.length === 0 && !gameInProgress) {
     return (
-      <Screen title={t('groupPlay.title')} footer={playButton}>
-        <View className="grow justify-center">
-          <EmptyState
-            habitIds={['connections', 'perspectives', 'feedback-loops']}
-            title={t('groupPlay.list.heading')}
-            message={t('groupPlay.list.emptyMessage')}
-          />
-        </View>
-      </Screen>
+      <EmptyScreen
+        screenTitle={t('groupPlay.title')}
+        habitIds={['connections', 'perspectives', 'feedback-loops']}
+        title={t('groupPlay.list.heading')}
+        message={t('groupPlay.list.emptyMessage')}
+      >
+        {playButton}
+      </EmptyScreen>
     );
   }
 

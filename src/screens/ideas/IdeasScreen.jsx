@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { HabitFilter } from '../../components/HabitFilter';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
 import { listIdeas } from '../../domain/ideas';
 import { useLayout } from '../../hooks/useLayout';
-import { HabitFilter } from './components/HabitFilter';
 import { IdeaCard } from './components/IdeaCard';
 import { NoIdeas } from './components/NoIdeas';
 
@@ -15,7 +15,7 @@ const MIN_CARD_WIDTH = 300;
 export function IdeasScreen({ navigation, route }) {
   const { habitId } = route.params;
   const { t } = useTranslation();
-  const { ideas } = useApp().content;
+  const { habits, ideas } = useApp().content;
   const { getColumnCount } = useLayout('wide');
 
   function handleFilterChange(selectedHabitId) {
@@ -27,9 +27,9 @@ export function IdeasScreen({ navigation, route }) {
 
   return (
     <Screen title={t('ideas.title')} layout="fixed" width="wide">
-      <HabitFilter habitId={habitId} onChange={handleFilterChange} />
+      <HabitFilter habits={habits} selectedHabitId={habitId} onChange={handleFilterChange} />
       {/* FlashList has no column gap, so cells are padded and this margin cancels the outer padding. */}
-      <View className="-mx-1.5 mt-2 flex-1">
+      <View className="-mx-1.5 mt-1 flex-1">
         <RecordList
           data={listIdeas(ideas, habitId)}
           numColumns={getColumnCount(MIN_CARD_WIDTH)}

@@ -1,9 +1,7 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { EmptyScreen } from '../../components/EmptyScreen';
 import { useApp } from '../../context/AppContext';
 import { getLatestNoteVersion } from '../../storage/notes';
 import { createRecordId } from '../../storage/rows';
@@ -17,15 +15,12 @@ function NoteLoader({ noteId, habitId, isExercise }) {
 
   if (!storedNote && !habitId) {
     return (
-      <Screen title={t('notes.editor.title')}>
-        <View className="grow justify-center pb-14">
-          <EmptyState
-            icon={faTrashCan}
-            title={t('notes.editor.missingTitle')}
-            message={t('notes.editor.missingMessage')}
-          />
-        </View>
-      </Screen>
+      <EmptyScreen
+        screenTitle={t('notes.editor.title')}
+        icon={faTrashCan}
+        title={t('notes.editor.missingTitle')}
+        message={t('notes.editor.missingMessage')}
+      />
     );
   }
   const initialNote = storedNote ?? { id: noteId, habitId, title: '', body: '' };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyScreen } from '../../components/EmptyScreen';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useQuery } from '../../hooks/useQuery';
@@ -29,17 +29,14 @@ export function NotesScreen({ navigation, route }) {
 
   if (Object.keys(noteCountsByHabitId).length === 0) {
     return (
-      <Screen title={t('notes.title')}>
-        <View className="grow justify-center pb-14">
-          <EmptyState
-            habitIds={['mental-models', 'feedback-loops', 'full-consideration']}
-            title={t('notes.list.emptyTitle')}
-            message={t('notes.list.emptyMessage')}
-          >
-            {newNoteButton}
-          </EmptyState>
-        </View>
-      </Screen>
+      <EmptyScreen
+        screenTitle={t('notes.title')}
+        habitIds={['mental-models', 'feedback-loops', 'full-consideration']}
+        title={t('notes.list.emptyTitle')}
+        message={t('notes.list.emptyMessage')}
+      >
+        {newNoteButton}
+      </EmptyScreen>
     );
   }
 

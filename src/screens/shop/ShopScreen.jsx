@@ -1,7 +1,7 @@
 import { faBagShopping } from '@fortawesome/free-solid-svg-icons/faBagShopping';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyScreen } from '../../components/EmptyScreen';
 import { Grid } from '../../components/Grid';
 import { Screen } from '../../components/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro';
@@ -24,13 +24,12 @@ export function ShopScreen() {
 
   if (products.length === 0) {
     return (
-      <Screen title={t('shop.title')}>
-        <EmptyState
-          icon={faBagShopping}
-          title={t('shop.empty.title')}
-          message={t('shop.empty.message')}
-        />
-      </Screen>
+      <EmptyScreen
+        screenTitle={t('shop.title')}
+        icon={faBagShopping}
+        title={t('shop.empty.title')}
+        message={t('shop.empty.message')}
+      />
     );
   }
 

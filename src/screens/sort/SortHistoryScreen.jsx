@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chevron } from '../../components/Chevron';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyScreen } from '../../components/EmptyScreen';
 import { Overline } from '../../components/Overline';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
@@ -41,17 +41,14 @@ export function SortHistoryScreen({ navigation, route }) {
 
   if (sessionCount === 0) {
     return (
-      <Screen title={t('sort.history.title')}>
-        <View className="grow justify-center pb-14">
-          <EmptyState
-            habitIds={['accumulations', 'change-over-time', 'iteration']}
-            title={t('sort.history.emptyTitle')}
-            message={t('sort.history.emptyMessage')}
-          >
-            <Button label={t('sort.history.emptyAction')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        </View>
-      </Screen>
+      <EmptyScreen
+        screenTitle={t('sort.history.title')}
+        habitIds={['accumulations', 'change-over-time', 'iteration']}
+        title={t('sort.history.emptyTitle')}
+        message={t('sort.history.emptyMessage')}
+      >
+        <Button label={t('sort.history.emptyAction')} onPress={() => navigation.goBack()} />
+      </EmptyScreen>
     );
   }
 

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { HabitFilter } from '../../../components/HabitFilter';
 import { RecordList } from '../../../components/RecordList';
 import { useApp } from '../../../context/AppContext';
 import { parseSearchTerms } from '../../../domain/text';
 import { usePagedQuery } from '../../../hooks/useQuery';
 import { listNotes } from '../../../storage/notes';
 import { NoteGroupHeading } from './NoteGroupHeading';
-import { NoteHabitFilter } from './NoteHabitFilter';
 import { NoteRow } from './NoteRow';
 
 // A shorter list is quicker to scroll than to filter.
@@ -88,7 +88,7 @@ export const NoteList = memo(function NoteList({ query, habitId, noteCountsByHab
   return (
     <>
       {filterHabits.length > 0 && (
-        <NoteHabitFilter
+        <HabitFilter
           habits={filterHabits}
           selectedHabitId={selectedHabitId}
           onChange={selectHabit}

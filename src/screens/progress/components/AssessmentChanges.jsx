@@ -1,33 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { HabitThumbnail } from '../../../components/HabitThumbnail';
-import { useApp } from '../../../context/AppContext';
+import { HabitTags } from '../../../components/HabitTags';
 import { compareAssessments } from '../../../domain/progress';
 import { formatFullDate } from '../../../localization/formatDate';
 
 function MovedHabits({ label, habitIds }) {
-  const { habitsById } = useApp().content;
-  if (habitIds.length === 0) {
-    return null;
-  }
   return (
-    <View className="flex-row flex-wrap items-center gap-1.5">
-      <AppText variant="caption" color="foreground-secondary" className="w-full">
-        {label}
-      </AppText>
-      {habitIds.map(habitId => (
-        <View
-          key={habitId}
-          className="max-w-full flex-row items-center gap-1.5 rounded-full bg-surface-subtle py-1 pl-1 pr-2.5"
-        >
-          <HabitThumbnail habit={habitsById[habitId]} size={22} isRound />
-          <AppText variant="caption" weight="medium" className="shrink">
-            {habitsById[habitId].title}
-          </AppText>
-        </View>
-      ))}
-    </View>
+    habitIds.length > 0 && (
+      <View className="gap-1.5">
+        <AppText variant="caption" color="foreground-secondary">
+          {label}
+        </AppText>
+        <HabitTags habitIds={habitIds} />
+      </View>
+    )
   );
 }
 

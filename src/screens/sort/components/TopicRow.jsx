@@ -1,7 +1,6 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faBullseye } from '@fortawesome/free-solid-svg-icons/faBullseye';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faScaleBalanced } from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
 import { faTableColumns } from '@fortawesome/free-solid-svg-icons/faTableColumns';
@@ -10,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { CardEditButton } from '../../../components/CardEditButton';
 import { Chevron } from '../../../components/Chevron';
 import { IconBadge } from '../../../components/IconBadge';
-import { IconButton } from '../../../components/IconButton';
 import { REMINDERS_TOPIC_ID, SELF_ASSESSMENT_TOPIC_ID } from '../../../domain/sortTopicIds';
 import { useLayout } from '../../../hooks/useLayout';
 import { formatShortDate } from '../../../localization/formatDate';
@@ -53,15 +52,11 @@ export function TopicRow({ topic, latestSession, onPress, onEdit }) {
         )}
       </Card>
       {topic.isCustom && (
-        <View className="absolute right-1 top-3">
-          <IconButton
-            label={t('sort.topics.edit', { title: topic.title })}
-            icon={faPen}
-            size={16}
-            color="primary"
-            onPress={onEdit}
-          />
-        </View>
+        <CardEditButton
+          label={t('sort.topics.edit', { title: topic.title })}
+          className="top-3"
+          onPress={onEdit}
+        />
       )}
     </View>
   );

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScrollingChipGroup } from '../../../components/ChipGroup';
-import { HabitThumbnail } from '../../../components/HabitThumbnail';
+import { ScrollingChipGroup } from './ChipGroup';
+import { HabitThumbnail } from './HabitThumbnail';
 
 /** A `selectedHabitId` of null selects every habit. */
-export function NoteHabitFilter({ habits, selectedHabitId, onChange }) {
+export function HabitFilter({ habits, selectedHabitId, onChange }) {
   const { t } = useTranslation();
   const habitOptions = habits.map(habit => ({
     value: habit.id,
     label: habit.title,
-    leading: <HabitThumbnail habit={habit} size={28} isRound />,
+    leading: <HabitThumbnail habit={habit} size={26} isRound />,
   }));
   return (
     <View className="py-1">
       <ScrollingChipGroup
-        label={t('notes.list.habitFilter')}
-        options={[{ value: null, label: t('notes.list.allHabits') }, ...habitOptions]}
+        label={t('common.filterByHabit')}
+        options={[{ value: null, label: t('common.allHabits') }, ...habitOptions]}
         value={selectedHabitId}
         onChange={onChange}
       />
