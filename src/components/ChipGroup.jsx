@@ -27,56 +27,31 @@ function Chip({ label, leading, isSelected, ...pressableProps }) {
   );
 }
 
-/** A single choice among `options`, each `{ value, label, leading }`. The chips wrap. */
-export function ChipGroup({
-  label,
-  options,
-  value,
-  className = 'flex-wrap',
-  onChange,
-  onChipLayout,
-}) {
-  return (
-    <View role="radiogroup" aria-label={label} className={`flex-row gap-1.5 ${className}`}>
-      {options.map(option => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          leading={option.leading}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={event => onChipLayout?.(option.value, event.nativeEvent.layout)}
-        />
-      ))}
-    </View>
-  );
-}
-
-/** A ChipGroup on one line that scrolls, includes the screen gutter and follows the selection. */
-export function ScrollingChipGroup(props) {
+/**
+ * A single choice among `options`, each `{ value, label, leading }`. The row scrolls, includes the
+ * screen gutter, and keeps the selected chip in view.
+ */
+export function ChipGroup({ label, options, value, onChange }) {
   const { contentWidth } = useLayout();
   const scrollViewRef = useRef(null);
   const layoutsByValueRef = useRef(new Map());
 
-  const centreChip = useCallback(
-    ({ x, width }) =>
-      scrollViewRef.current?.scrollTo({ x: Math.max(0, x - GUTTER - (contentWidth - width) / 2) }),
-    [contentWidth],
-  );
+  const centreSelectedChip = useCallback(() => {
+    const layout = layoutsByValueRef.current.get(value);
+    if (layout) {
+      const offset = layout.x - GUTTER - (contentWidth - layout.width) / 2;
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, offset) });
+    }
+  }, [contentWidth, value]);
 
-  function handleChipLayout(value, layout) {
-    layoutsByValueRef.current.set(value, layout);
-    if (value === props.value) {
-      centreChip(layout);
+  useEffect(centreSelectedChip, [centreSelectedChip]);
+
+  function handleChipLayout(chipValue, event) {
+    layoutsByValueRef.current.set(chipValue, event.nativeEvent.layout);
+    if (chipValue === value) {
+      centreSelectedChip();
     }
   }
-
-  useEffect(() => {
-    const layout = layoutsByValueRef.current.get(props.value);
-    if (layout) {
-      centreChip(layout);
-    }
-  }, [centreChip, props.value]);
 
   return (
     <View>
@@ -86,7 +61,18 @@ export function ScrollingChipGroup(props) {
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
       >
-        <ChipGroup {...props} className="px-4" onChipLayout={handleChipLayout} />
+        <View role="radiogroup" aria-label={label} className="flex-row gap-1.5 px-4">
+          {options.map(option => (
+            <Chip
+              key={option.value}
+              label={option.label}
+              leading={option.leading}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+              onLayout={event => handleChipLayout(option.value, event)}
+            />
+          ))}
+        </View>
       </ScrollView>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScrollingChipGroup } from './ChipGroup';
+import { ChipGroup } from './ChipGroup';
 import { HabitThumbnail } from './HabitThumbnail';
 
 /** A `selectedHabitId` of null selects every habit. */
@@ -13,7 +13,7 @@ export function HabitFilter({ habits, selectedHabitId, onChange }) {
   }));
   return (
     <View className="py-1">
-      <ScrollingChipGroup
+      <ChipGroup
         label={t('common.filterByHabit')}
         options={[{ value: null, label: t('common.allHabits') }, ...habitOptions]}
         value={selectedHabitId}

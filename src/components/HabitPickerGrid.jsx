@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { useApp } from '../context/AppContext';
 import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
-import { Card } from './Card';
-import { ContentImage } from './ContentImage';
 import { Grid } from './Grid';
 import { Icon } from './Icon';
+import { PictureCard } from './PictureCard';
 
 const MIN_TILE_WIDTH = 100;
 
@@ -29,16 +28,14 @@ export function HabitPickerGrid({ selectedHabitIds, onPressHabit }) {
       {habits.map(habit => {
         const isSelected = selectedHabitIds?.includes(habit.id);
         return (
-          <Card
+          <PictureCard
+            imageKey={habit.imageKey}
+            imageSize="thumbnail"
             key={habit.id}
             role={selectedHabitIds ? 'checkbox' : 'button'}
             aria-checked={isSelected}
-            className="grow"
             onPress={() => onPressHabit(habit.id)}
           >
-            <View className="overflow-hidden rounded-t-card">
-              <ContentImage imageKey={habit.imageKey} size="thumbnail" />
-            </View>
             <AppText
               variant="caption"
               weight="semibold"
@@ -48,7 +45,7 @@ export function HabitPickerGrid({ selectedHabitIds, onPressHabit }) {
               {habit.title}
             </AppText>
             {isSelected && <SelectionMark />}
-          </Card>
+          </PictureCard>
         );
       })}
     </Grid>

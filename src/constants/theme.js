@@ -24,7 +24,7 @@ export const PALETTES = {
     'background-end': '#142A26',
     surface: '#1E293B',
     'surface-subtle': '#273549',
-    'surface-warm': '#2E2B28',
+    'surface-warm': '#2C2940',
     track: '#0B1220',
     foreground: '#F1F5F9',
     'foreground-secondary': '#CBD5E1',

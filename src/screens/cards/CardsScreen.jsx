@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ContentImage } from '../../components/ContentImage';
 import { Grid } from '../../components/Grid';
 import { Overline } from '../../components/Overline';
+import { PictureCard } from '../../components/PictureCard';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../context/AppContext';
 import { useLayout } from '../../hooks/useLayout';
@@ -22,21 +21,18 @@ export function CardsScreen({ navigation }) {
     <Screen title={t('cards.title')} width="wide">
       <Grid columnCount={getColumnCount(MIN_CARD_WIDTHS[deviceClass])}>
         {content.habits.map(habit => (
-          <Card
+          <PictureCard
+            imageKey={habit.imageKey}
             key={habit.id}
-            className="grow"
             onPress={() => navigation.navigate('CardDetail', { habitId: habit.id })}
           >
-            <View className="overflow-hidden rounded-t-card">
-              <ContentImage imageKey={habit.imageKey} />
-            </View>
             <View className="px-3 pb-3 pt-2">
               <Overline habit={habit}>{t('common.habitNumber', { order: habit.order })}</Overline>
               <AppText variant="title" style={{ fontSize: 15 }}>
                 {habit.title}
               </AppText>
             </View>
-          </Card>
+          </PictureCard>
         ))}
       </Grid>
     </Screen>

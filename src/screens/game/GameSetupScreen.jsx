@@ -19,7 +19,6 @@ import { useApp } from '../../context/AppContext';
 import { CUSTOM_CONTEXT } from '../../domain/challengeContexts';
 import { formatChallengeList } from '../../domain/challengeList';
 import { useChallenges } from '../../hooks/useChallenges';
-import { useLayout } from '../../hooks/useLayout';
 import { useQuery } from '../../hooks/useQuery';
 import { useShareText } from '../../hooks/useShareText';
 import { listChallengeTexts } from '../../storage/challenges';
@@ -30,7 +29,6 @@ export function GameSetupScreen({ navigation, route }) {
   const { context, habitId } = route.params;
   const { t } = useTranslation();
   const { content, database } = useApp();
-  const { hasLargeText, isNarrow } = useLayout();
   const shareText = useShareText();
   const { challenges, loadMore, selectRandomChallenge } = useChallenges(context);
   const roundSummaries = useQuery(
@@ -53,18 +51,19 @@ export function GameSetupScreen({ navigation, route }) {
 
   const listHeader = (
     <View className="gap-3 pb-3">
-      <View className={`items-start gap-2 ${hasLargeText || isNarrow ? 'flex-col' : 'flex-row'}`}>
-        <View className="shrink grow">
-          <ScreenIntro title={t('game.setup.heading')} subtitle={subtitle} />
-        </View>
-        {!habitId && (
-          <ChipButton
-            label={t('groupPlay.title')}
-            icon={faUserGroup}
-            onPress={() => navigation.navigate('GroupPlay')}
-          />
-        )}
-      </View>
+      <ScreenIntro
+        title={t('game.setup.heading')}
+        subtitle={subtitle}
+        action={
+          !habitId && (
+            <ChipButton
+              label={t('groupPlay.title')}
+              icon={faUserGroup}
+              onPress={() => navigation.navigate('GroupPlay')}
+            />
+          )
+        }
+      />
       <ChallengeContextChips
         value={context}
         onChange={value => navigation.setParams({ context: value })}

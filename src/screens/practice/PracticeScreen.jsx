@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
-import { ScrollingChipGroup } from '../../components/ChipGroup';
+import { ChipGroup } from '../../components/ChipGroup';
 import { useApp } from '../../context/AppContext';
 import { usePagedQuery, useQuery } from '../../hooks/useQuery';
 import { formatNumber } from '../../localization/formatNumber';
@@ -49,7 +49,7 @@ export function PracticeScreen({ navigation, route }) {
       />
       <SectionHeading title={t('practice.recordsHeading')} className="pt-2" />
       <View className="-mx-4">
-        <ScrollingChipGroup
+        <ChipGroup
           label={t('practice.recordsHeading')}
           options={kindOptions}
           value={kind}

@@ -10,8 +10,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { ProductCard } from './components/ProductCard';
 
-const MIN_CARD_WIDTH = 156;
-const MAX_COLUMN_COUNT = 3;
+const MIN_CARD_WIDTH = 300;
 
 export function ShopScreen() {
   const { t } = useTranslation();
@@ -36,7 +35,7 @@ export function ShopScreen() {
   return (
     <Screen title={t('shop.title')} width="wide">
       <ScreenIntro title={t('shop.heading')} subtitle={t('shop.subtitle')} />
-      <Grid columnCount={Math.min(getColumnCount(MIN_CARD_WIDTH), MAX_COLUMN_COUNT)}>
+      <Grid columnCount={getColumnCount(MIN_CARD_WIDTH)}>
         {products.map(product => (
           <ProductCard
             key={product.id}

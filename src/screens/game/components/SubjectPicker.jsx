@@ -14,12 +14,14 @@ export function SubjectPicker({ value, onChange }) {
   return (
     <View className="gap-2">
       <SectionHeading variant="subtle" title={t('game.setup.subject')} />
-      <ChipGroup
-        label={t('game.setup.subject')}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
+      <View className="-mx-4">
+        <ChipGroup
+          label={t('game.setup.subject')}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      </View>
       <AppText variant="caption" color="foreground-muted" className="px-1">
         {t('game.editor.subjectHint')}
       </AppText>

@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { Chevron } from '../../../components/Chevron';
-import { ContentImage } from '../../../components/ContentImage';
 import { Overline } from '../../../components/Overline';
+import { PictureCard } from '../../../components/PictureCard';
 
 export function DailyHabitCard({ habit, onPress }) {
   const { t } = useTranslation();
   return (
-    <Card variant="large" onPress={onPress}>
-      <View className="overflow-hidden rounded-t-large">
-        <ContentImage imageKey={habit.imageKey} />
-      </View>
+    <PictureCard imageKey={habit.imageKey} variant="large" onPress={onPress}>
       <View className="flex-row items-center gap-2 px-4 py-3">
         <View className="flex-1">
           <Overline>{t('home.todaysHabit')}</Overline>
@@ -25,6 +21,6 @@ export function DailyHabitCard({ habit, onPress }) {
         </View>
         <Chevron />
       </View>
-    </Card>
+    </PictureCard>
   );
 }

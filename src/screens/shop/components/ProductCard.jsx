@@ -2,32 +2,29 @@ import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faAr
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { ContentImage } from '../../../components/ContentImage';
 import { Icon } from '../../../components/Icon';
+import { Overline } from '../../../components/Overline';
+import { PictureCard } from '../../../components/PictureCard';
 
 export function ProductCard({ product, onPress }) {
   const { t } = useTranslation();
   return (
-    <Card role="link" className="grow" onPress={onPress}>
-      <View className="overflow-hidden rounded-t-card">
-        <ContentImage imageKey={product.imageKey} />
-      </View>
-      <View className="grow gap-1 px-3 py-2.5">
-        <AppText variant="title">{product.name}</AppText>
-        <AppText variant="caption" weight="semibold" color="foreground-secondary">
-          {product.maker}
+    <PictureCard role="link" variant="large" imageKey={product.imageKey} onPress={onPress}>
+      <View className="grow px-4 py-3">
+        <Overline>{product.maker}</Overline>
+        <AppText variant="header" weight="bold">
+          {product.name}
         </AppText>
-        <AppText variant="caption" color="foreground-muted">
+        <AppText variant="secondary" color="foreground-secondary" className="pt-0.5">
           {product.description}
         </AppText>
       </View>
-      <View className="flex-row items-center justify-between gap-2 border-t border-outline px-3 py-2.5">
+      <View className="flex-row items-center justify-between gap-2 border-t border-outline px-4 py-3">
         <AppText variant="secondary" weight="semibold" color="primary" className="shrink">
           {t('shop.visitStore')}
         </AppText>
-        <Icon icon={faArrowUpRightFromSquare} size={13} color="primary" />
+        <Icon icon={faArrowUpRightFromSquare} size={14} color="primary" />
       </View>
-    </Card>
+    </PictureCard>
   );
 }
