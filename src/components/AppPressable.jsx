@@ -16,7 +16,7 @@ function StyledPressable(props) {
 const AnimatedPressable = Animated.createAnimatedComponent(StyledPressable);
 
 /** A Pressable that shows the press. Its role is button unless `role` says otherwise. */
-export function AppPressable({ role = 'button', style, ...pressableProps }) {
+export function AppPressable({ role = 'button', disabled, style, ...pressableProps }) {
   const pressedScale = useReducedMotion() ? 1 : PRESSED_SCALE;
   const pressProgress = useSharedValue(0);
 
@@ -28,6 +28,8 @@ export function AppPressable({ role = 'button', style, ...pressableProps }) {
   return (
     <AnimatedPressable
       role={role}
+      // Android enables a disabled view again only for false, not for undefined.
+      disabled={Boolean(disabled)}
       style={[style, pressStyle]}
       onPressIn={() => pressProgress.set(withTiming(1, { duration: 80 }))}
       onPressOut={() => pressProgress.set(withTiming(0, { duration: 160 }))}

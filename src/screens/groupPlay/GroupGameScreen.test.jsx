@@ -121,6 +121,18 @@ describe('dealing', () => {
   test('"Deal all" is disabled during a spin', () => {
     expect(getButton('Deal all')).toBeDisabled();
   });
+
+  test('the button that replaces "Deal all" enables its native view explicitly', async () => {
+    await advanceTime(SPIN_DURATION_MS);
+    await pressButton('Spin');
+    await advanceTime(SPIN_DURATION_MS);
+    await pressButton('Spin');
+    await advanceTime(SPIN_DURATION_MS);
+    await pressButton('Spin');
+    await advanceTime(SPIN_DURATION_MS);
+
+    expect(getButton(/^Start/).props.accessibilityState.disabled).toBe(false);
+  });
 });
 
 describe('the timer', () => {
