@@ -76,6 +76,8 @@ export function Wheel({ wheel, size, dealtHabitIds, disabled = false }) {
             style={{ width: size * HUB_SIZE_RATIO, height: size * HUB_SIZE_RATIO }}
           >
             <AppPressable
+              // Without a label, Android names a busy view "busy" and keeps that name afterwards.
+              aria-label={t('game.spin.spin')}
               aria-busy={isSpinning}
               disabled={disabled}
               className={`flex-1 items-center justify-center rounded-full ${disabled ? 'bg-outline' : 'bg-primary'}`}

@@ -35,6 +35,14 @@ beforeEach(async () => {
   app = await renderApp();
 });
 
+test('the Spin button has an explicit label while it is busy', async () => {
+  await openSpin();
+
+  await pressButton('Spin');
+
+  expect(screen.getByLabelText('Spin')).toBeBusy();
+});
+
 test('announces the habit that the wheel lands on', async () => {
   await openSpin();
 

@@ -31,7 +31,6 @@ export function SaveBackupRow() {
       label={t('backup.save.title')}
       value={isSaving ? t('backup.save.busy') : lastBackupLabel}
       trailing={isSaving ? <ActivityIndicator aria-hidden color={colors.primary} /> : <Chevron />}
-      aria-busy={isSaving}
       disabled={isSaving}
       onPress={handlePress}
     />
