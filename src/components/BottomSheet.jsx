@@ -100,7 +100,11 @@ function SheetModal(panelProps) {
       onRequestClose={handleRequestClose}
     >
       {/* A modal is a separate native root, without the app's gesture root or theme variables. */}
-      <GestureHandlerRootView onAccessibilityEscape={handleRequestClose}>
+      <GestureHandlerRootView
+        // On iOS this is a plain View, and a flattened view receives no escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={handleRequestClose}
+      >
         <ThemeScope colorScheme={colorScheme} className="flex-1">
           <OverlayOutlet isInSheet>
             <Backdrop onPress={() => onClose()} />
