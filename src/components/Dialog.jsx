@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../constants/theme';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntranceStyle } from '../hooks/useEntranceStyle';
 import { AnimatedView } from './AnimatedView';
 import { AppText } from './AppText';
@@ -31,9 +32,7 @@ export function Dialog({ title, message, actions, cancelLabel, onClose }) {
 
   useAndroidBack(handleCancel);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View

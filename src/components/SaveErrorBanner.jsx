@@ -1,7 +1,7 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { describeWriteError } from '../localization/describeWriteError';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -13,11 +13,7 @@ export function SaveErrorBanner({ error, titleKey = 'common.writeError.notSaved'
   const title = t(titleKey);
   const cause = error && describeWriteError(error);
 
-  useEffect(() => {
-    if (cause) {
-      AccessibilityInfo.announceForAccessibility(`${title}. ${cause}`);
-    }
-  }, [title, cause]);
+  useAnnouncement(cause && `${title}. ${cause}`);
 
   if (!cause) {
     return null;

@@ -10,10 +10,15 @@ import { ScreenIntro } from '../../components/ScreenIntro';
 import { useApp } from '../../context/AppContext';
 import { useOverlay } from '../../context/OverlayContext';
 import { MAP_CARD_COUNT } from '../../domain/mapGeometry';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createRecordId } from '../../storage/rows';
 
 function SelectionProgress({ habitIds }) {
   const { t } = useTranslation();
+  const progressLabel = t('connect.picker.progress', { pickedCount: habitIds.length });
+
+  useAnnouncement(habitIds.length > 0 && progressLabel);
+
   return (
     <View className="gap-1">
       <HabitStrip habitIds={habitIds} size={24}>
@@ -24,8 +29,8 @@ function SelectionProgress({ habitIds }) {
           />
         ))}
       </HabitStrip>
-      <AppText aria-live="polite" variant="caption" color="foreground-muted">
-        {t('connect.picker.progress', { pickedCount: habitIds.length })}
+      <AppText variant="caption" color="foreground-muted">
+        {progressLabel}
       </AppText>
     </View>
   );

@@ -39,3 +39,9 @@ test('deleting with an edit pending leaves no draft', async () => {
 
   expect(countRows(database, 'drafts')).toBe(0);
 });
+
+test('announces text that exceeds the limit', async () => {
+  await fillField('Challenge', 'a'.repeat(301));
+
+  expect(getAnnouncements()).toEqual(['1 character over the limit']);
+});

@@ -14,6 +14,7 @@ import {
   getNewChallengeTexts,
   MAX_LIST_LINE_COUNT,
 } from '../../domain/challengeList';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEditor } from '../../hooks/useEditor';
 import { formatNumber } from '../../localization/formatNumber';
 import { addChallenges, listChallengeTexts } from '../../storage/challenges';
@@ -63,6 +64,10 @@ export function PasteListScreen() {
   const count = getNewChallengeTexts(list).length;
   const countOptions = { count, formattedCount: formatNumber(count) };
   const isTooLong = list.lineCount > MAX_LIST_LINE_COUNT;
+  const hasProblem = count < list.lineCount;
+  const problemMessage = isTooLong ? editor.validationMessage : t('game.paste.hasSkippedLines');
+
+  useAnnouncement(hasProblem && problemMessage);
 
   function handleSave() {
     if (editor.saveValue()) {
@@ -90,7 +95,7 @@ export function PasteListScreen() {
         onChangeText={text => editor.updateValue({ text })}
       />
       {/* The keyboard can cover the preview, so a problem is also stated beside the field. */}
-      {count < list.lineCount && (
+      {hasProblem && (
         <AppText
           role="alert"
           variant="caption"
@@ -98,7 +103,7 @@ export function PasteListScreen() {
           color="error"
           className="-mt-1 px-1"
         >
-          {isTooLong ? editor.validationMessage : t('game.paste.hasSkippedLines')}
+          {problemMessage}
         </AppText>
       )}
       <SubjectPicker

@@ -70,6 +70,14 @@ describe('setup', () => {
     expect(getButton('Remove the last team')).toBeDisabled();
   });
 
+  test('announces the number of teams after a removal', async () => {
+    await openSetup();
+
+    await pressButton('Remove the last team');
+
+    expect(getAnnouncements()).toContain('3 teams');
+  });
+
   test('does not start with two teams of one name', async () => {
     await openSetup();
 

@@ -4,6 +4,7 @@ import { Image, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { SLIDE_SIZE } from './MapSlide';
 import { SlideCapture } from './SlideCapture';
 
@@ -11,6 +12,8 @@ import { SlideCapture } from './SlideCapture';
 export function SlidePreview({ map, imageBase64, onCapture }) {
   const { t } = useTranslation();
   const [captureError, setCaptureError] = useState(null);
+
+  useAnnouncement(captureError && t('connect.export.failed'));
 
   if (captureError) {
     return (

@@ -31,7 +31,7 @@ function TurnHeading({ teams }) {
   const nextTeam = findNextTeam(teams);
   const progress = { number: teams.indexOf(nextTeam) + 1, teamCount: teams.length };
   return (
-    <View aria-live="polite" className="items-center">
+    <View aria-live="polite" collapsable={false} className="items-center">
       <AppText variant={isWide ? 'heading' : 'caption'} weight="bold" color="primary">
         {nextTeam ? t('groupPlay.deal.progress', progress) : t('groupPlay.deal.completeOverline')}
       </AppText>

@@ -20,6 +20,7 @@ import {
   TEAM_COUNT,
   updateTeam,
 } from '../../../domain/teams';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLayout } from '../../../hooks/useLayout';
 import { TeamNameField } from './TeamNameField';
 
@@ -32,6 +33,9 @@ export function SetupStage({ editor, defaultNames, hasPreviousNames, onChangeCha
   const { getColumnCount } = useLayout();
   const canRemoveTeam = teams.length > TEAM_COUNT.min;
   const isDealt = !findNextTeam(teams);
+  const teamCountLabel = t('groupPlay.teamCount', { count: teams.length });
+
+  useAnnouncement(teamCountLabel);
 
   async function confirmRemoval() {
     const actionId = await showDialog({
@@ -72,8 +76,8 @@ export function SetupStage({ editor, defaultNames, hasPreviousNames, onChangeCha
       </ChallengeCard>
       <View className="flex-row items-center gap-2 pl-1 pt-2">
         <View className="flex-1">
-          <AppText role="heading" aria-level={2} aria-live="polite" variant="heading">
-            {t('groupPlay.teamCount', { count: teams.length })}
+          <AppText role="heading" aria-level={2} variant="heading">
+            {teamCountLabel}
           </AppText>
           <AppText variant="secondary" color="foreground-secondary">
             {hasPreviousNames

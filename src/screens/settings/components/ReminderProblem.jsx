@@ -1,11 +1,11 @@
 import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 const APPEARANCES = {
   permissionDenied: { icon: faBellSlash, color: 'foreground', className: 'bg-surface-warm' },
@@ -23,9 +23,7 @@ export function ReminderProblem({ problem, onAction }) {
   const title = t(`reminders.${problem}.title`);
   const message = t(`reminders.${problem}.message`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View className={`gap-3 p-4 ${className}`}>
