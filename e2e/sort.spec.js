@@ -1,3 +1,4 @@
+import { getCommitCount, installCommitCounter } from './support/commitCounter';
 import {
   completeSort,
   dragCards,
@@ -80,25 +81,18 @@ test('a card is dragged from one column to the other', async ({ app }) => {
 });
 
 test('a drag does not cause a React commit for each pointer move', async ({ app, page }) => {
-  await page.addInitScript(() => {
-    window.commitCount = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => (window.commitCount += 1),
-    };
-  });
+  await installCommitCounter(page);
   await app.relaunch();
   await openSortBoard(app, 'Self-assessment');
   await startLongPressDrag(app, 'See the whole', 'left');
-  const initialCommitCount = await page.evaluate(() => window.commitCount);
+  const initialCommitCount = await getCommitCount(page);
   const { x, y } = await getZone(app, 'right').boundingBox();
 
   await page.mouse.move(x + 80, y + 80, { steps: 40 });
 
   expect(initialCommitCount).toBeGreaterThan(0);
   // The moving card's two pictures can finish loading during the drag.
-  expect(await page.evaluate(() => window.commitCount)).toBeLessThanOrEqual(initialCommitCount + 2);
+  expect(await getCommitCount(page)).toBeLessThanOrEqual(initialCommitCount + 2);
 });
 
 test('rotating the device cancels a drag', async ({ app, page }) => {
