@@ -1,5 +1,8 @@
 import { migrateDatabase } from './migrateDatabase';
 
+// A search can scan every note. Ten years of records take 14 MB, and the default cache holds 2 MB.
+const PAGE_CACHE_KIB = 16000;
+
 /** Adds transactions and change notification to a synchronous SQLite connection. */
 export function createDatabase(connection) {
   const listeners = new Set();
@@ -57,6 +60,8 @@ export function openMigratedDatabase(services) {
   const database = createDatabase(services.openDatabase());
   // SQLite disables foreign keys on every new connection.
   database.execute('PRAGMA foreign_keys = ON');
+  // SQLite reads a negative cache_size as KiB.
+  database.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   migrateDatabase(database);
   return database;
 }
