@@ -103,6 +103,14 @@ export function createNotifications({ state: initialState = INITIAL_STATE, onCha
       updateState({ pendingTriggers: excludeTriggers(state.pendingTriggers, ids) });
     },
 
+    async getDeliveredIds() {
+      return state.deliveredTriggers.map(({ id }) => id);
+    },
+
+    async dismissDelivered(ids) {
+      updateState({ deliveredTriggers: excludeTriggers(state.deliveredTriggers, ids) });
+    },
+
     async cancelAll() {
       updateState({ pendingTriggers: [], deliveredTriggers: [] });
     },

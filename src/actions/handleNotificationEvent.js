@@ -13,8 +13,16 @@ function recordInitialPress(app, event) {
   }
 }
 
+// Android fires every missed alarm together after a restart. Only the latest is left on show.
+async function handleDelivery(app) {
+  const { notifications } = app.services;
+  await syncReminders(app);
+  const idsByDate = (await notifications.getDeliveredIds()).sort();
+  await notifications.dismissDelivered(idsByDate.slice(0, -1));
+}
+
 const EVENT_HANDLERS = {
-  delivered: syncReminders,
+  delivered: handleDelivery,
   initialPress: recordInitialPress,
   press: recordPress,
 };

@@ -110,6 +110,14 @@ export function createNotifications() {
       await Promise.all(ids.map(id => notifee.cancelTriggerNotification(id)));
     },
 
+    async getDeliveredIds() {
+      return (await notifee.getDisplayedNotifications()).map(({ id }) => id);
+    },
+
+    async dismissDelivered(ids) {
+      await Promise.all(ids.map(id => notifee.cancelDisplayedNotification(id)));
+    },
+
     cancelAll() {
       return notifee.cancelAllNotifications();
     },

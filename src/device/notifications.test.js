@@ -15,10 +15,12 @@ jest.mock('@notifee/react-native', () => {
     'addListener',
     'cancelAllNotifications',
     'cancelAllNotificationsWithIds',
+    'cancelDisplayedNotification',
     'cancelTriggerNotification',
     'cancelTriggerNotifications',
     'createChannel',
     'createTriggerNotification',
+    'getDisplayedNotifications',
     'getInitialNotification',
     'getNotificationSettings',
     'getTriggerNotifications',
@@ -190,6 +192,23 @@ describe('cancellation', () => {
 
     expect(nativeModule.cancelAllNotifications.mock.calls).toEqual([[]]);
   });
+});
+
+test('lists the ids of the delivered notifications', async () => {
+  nativeModule.getDisplayedNotifications.mockResolvedValue([
+    { id: 'a', notification: NOTIFICATION },
+  ]);
+
+  expect(await notifications.getDeliveredIds()).toEqual(['a']);
+});
+
+test('dismisses a delivered notification by its id', async () => {
+  await notifications.dismissDelivered(['a']);
+
+  expect(nativeModule.cancelDisplayedNotification.mock.calls).toEqual(IS_ANDROID ? [] : [['a']]);
+  expect(nativeModule.cancelAllNotificationsWithIds.mock.calls).toEqual(
+    IS_ANDROID ? [[['a'], 1, undefined]] : [],
+  );
 });
 
 describe('getInitialPress', () => {
