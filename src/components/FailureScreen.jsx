@@ -34,6 +34,7 @@ export function FailureScreen({ kind, error, splash, onRetry }) {
       <View className="grow justify-center gap-4 pb-12">
         <EmptyState
           icon={ICONS[kind]}
+          accent="coral"
           title={t(`common.failure.${kind}.title`)}
           message={t(`common.failure.${kind}.message`)}
         >

@@ -79,6 +79,7 @@ export const RADII = { none: 0, small: 8, badge: 12, card: 16, large: 24, sheet:
 export const SHADOWS = {
   card: { boxShadow: '0px 2px 8px rgba(0, 0, 0, 0.08)' },
   raised: { boxShadow: '0px 12px 32px rgba(0, 0, 0, 0.14)' },
+  topEdge: { boxShadow: '0px -16px 24px -12px rgba(0, 0, 0, 0.16)' },
 };
 
 export const GUTTER = 16;

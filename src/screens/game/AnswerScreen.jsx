@@ -1,6 +1,7 @@
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useTranslation } from 'react-i18next';
+import { AnswerForm } from '../../components/AnswerForm';
 import { Card } from '../../components/Card';
 import { ChallengeCard } from '../../components/ChallengeCard';
 import { SaveFooter } from '../../components/SaveFooter';
@@ -11,7 +12,6 @@ import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useShareText } from '../../hooks/useShareText';
 import { formatFullDate } from '../../localization/formatDate';
 import { deleteGameRound, getGameRound } from '../../storage/gameRounds';
-import { AnswerForm } from './components/AnswerForm';
 import { useRoundEditor } from './useRoundEditor';
 
 export function AnswerScreen({ route }) {
@@ -67,9 +67,10 @@ export function AnswerScreen({ route }) {
       <ChallengeCard overline={formatFullDate(round.createdAt)} text={round.challengeText} />
       <Card variant="large" className="p-4">
         <AnswerForm
+          isFieldFirst
           habitId={round.habitId}
-          answer={round.answer}
-          onChangeAnswer={answer => editor.updateValue({ answer })}
+          value={round.answer}
+          onChangeText={answer => editor.updateValue({ answer })}
         />
       </Card>
     </Screen>

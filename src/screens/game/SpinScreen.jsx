@@ -1,6 +1,7 @@
 import { faArrowsSpin } from '@fortawesome/free-solid-svg-icons/faArrowsSpin';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { AnswerForm } from '../../components/AnswerForm';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChallengeCard } from '../../components/ChallengeCard';
@@ -12,7 +13,6 @@ import { selectRandomHabitId } from '../../domain/spinner';
 import { useLayout } from '../../hooks/useLayout';
 import { useWheel } from '../../hooks/useWheel';
 import { createRecordId } from '../../storage/rows';
-import { AnswerForm } from './components/AnswerForm';
 import { SpinStage } from './components/SpinStage';
 import { useRoundEditor } from './useRoundEditor';
 
@@ -88,8 +88,8 @@ export function SpinScreen({ navigation, route }) {
     <View className="gap-3">
       <AnswerForm
         habitId={habitId}
-        answer={answer}
-        onChangeAnswer={text => editor.updateValue({ answer: text })}
+        value={answer}
+        onChangeText={text => editor.updateValue({ answer: text })}
       />
       {hasLargeText && spinAgainButton}
       {isFooterCompact && newChallengeButton}

@@ -21,7 +21,7 @@ function ResultPanel({ overlap, children }) {
   return (
     <AnimatedView
       className="-mx-4 -mb-4 grow rounded-t-sheet bg-surface px-4 pb-2 pt-5"
-      style={[SHADOWS.raised, { marginTop: -overlap }, entranceStyle]}
+      style={[SHADOWS.topEdge, { marginTop: -overlap }, entranceStyle]}
     >
       {children}
     </AnimatedView>

@@ -32,7 +32,6 @@ export function TeamGrid({ editor, columnCount, TeamComponent, size }) {
       {selectedTeam && (
         <TeamAnswerSheet
           team={selectedTeam}
-          habit={habitsById[selectedTeam.habitId]}
           onChangeAnswer={answer =>
             editor.updateValue({ teams: updateTeam(teams, selectedIndex, { answer }) })
           }
