@@ -3,8 +3,10 @@ import { deleteRecord, insertRow, RECORD_COLUMNS, upsertRow } from './rows';
 
 const DRAFT_ID_PREFIX = 'map:';
 
-function selectChildren(childRows, id) {
-  return childRows.flatMap(({ mapId, ...child }) => (mapId === id ? [child] : []));
+function groupByMapId(mapRows, childRows) {
+  const childrenByMapId = new Map(mapRows.map(row => [row.id, []]));
+  childRows.forEach(({ mapId, ...child }) => childrenByMapId.get(mapId).push(child));
+  return childrenByMapId;
 }
 
 function attachCardsAndLinks(database, mapRows) {
@@ -19,10 +21,12 @@ function attachCardsAndLinks(database, mapRows) {
      FROM map_links WHERE map_id IN (SELECT value FROM json_each(?)) ORDER BY link_index`,
     parameters,
   );
+  const positionsByMapId = groupByMapId(mapRows, cardRows);
+  const linksByMapId = groupByMapId(mapRows, linkRows);
   return mapRows.map(row => ({
     ...row,
-    positions: selectChildren(cardRows, row.id),
-    links: selectChildren(linkRows, row.id),
+    positions: positionsByMapId.get(row.id),
+    links: linksByMapId.get(row.id),
   }));
 }
 
