@@ -1,11 +1,11 @@
-import { getRowEditTime, listRowIds } from '../storage/backupQueries';
+import { listRowEditTimes, listRowIds } from '../storage/backupQueries';
 import { getChallenge, saveChallenge } from '../storage/challenges';
 import { getGameRound, saveGameRound } from '../storage/gameRounds';
 import { getGroupGame, saveGroupGame } from '../storage/groupGames';
 import { getMap, saveMap } from '../storage/maps';
 import {
-  getLatestNoteEditTime,
   getNoteDraft,
+  listLatestNoteEditTimes,
   listNoteDraftIds,
   saveNoteDraft,
 } from '../storage/noteDrafts';
@@ -26,7 +26,7 @@ import {
 function createTableQueries(table) {
   return {
     listIds: database => listRowIds(database, table),
-    getEditTime: (database, id) => getRowEditTime(database, table, id),
+    listEditTimes: database => listRowEditTimes(database, table),
   };
 }
 
@@ -51,7 +51,7 @@ export const RECORD_TYPES = [
     getRecord: getNoteDraft,
     saveRecord: saveNoteDraft,
     listIds: listNoteDraftIds,
-    getEditTime: getLatestNoteEditTime,
+    listEditTimes: listLatestNoteEditTimes,
   },
   {
     name: 'challenges',

@@ -3,25 +3,35 @@ import { savePreferences } from './preferences';
 import { RECORD_TYPES } from './recordTypes';
 
 /** Returns 'added', 'updated' or 'kept'. On equal timestamps the local record is kept. */
-function getMergeOutcome(database, recordType, record) {
-  const localEditTime = recordType.getEditTime(database, record.id);
-  if (localEditTime === null) {
+function getMergeOutcome(record, localEditTime) {
+  if (localEditTime === undefined) {
     return 'added';
   }
   return record.updatedAt > localEditTime ? 'updated' : 'kept';
+}
+
+/** Returns `{ recordType, record, outcome }` for each record, in the order of writing. */
+function planMerge(database, backup) {
+  return RECORD_TYPES.flatMap(recordType => {
+    const editTimes = new Map(
+      recordType.listEditTimes(database).map(row => [row.id, row.editTime]),
+    );
+    return backup.records[recordType.name].map(record => ({
+      recordType,
+      record,
+      outcome: getMergeOutcome(record, editTimes.get(record.id)),
+    }));
+  });
 }
 
 /** Counts `{ added, updated, kept }` in `total`, and in `byType` for each type with a record. */
 export function previewRestore(database, backup) {
   const total = { added: 0, updated: 0, kept: 0 };
   const byType = {};
-  for (const recordType of RECORD_TYPES) {
-    for (const record of backup.records[recordType.name]) {
-      const outcome = getMergeOutcome(database, recordType, record);
-      byType[recordType.name] ??= { added: 0, updated: 0, kept: 0 };
-      byType[recordType.name][outcome] += 1;
-      total[outcome] += 1;
-    }
+  for (const { recordType, outcome } of planMerge(database, backup)) {
+    byType[recordType.name] ??= { added: 0, updated: 0, kept: 0 };
+    byType[recordType.name][outcome] += 1;
+    total[outcome] += 1;
   }
   return { total, byType };
 }
@@ -29,11 +39,7 @@ export function previewRestore(database, backup) {
 /** Merges the records in one transaction, then applies the preferences. */
 export function restoreBackup({ database, settings }, backup) {
   // Every outcome is decided before the first write, so that it matches the preview.
-  const writes = RECORD_TYPES.flatMap(recordType =>
-    backup.records[recordType.name]
-      .filter(record => getMergeOutcome(database, recordType, record) !== 'kept')
-      .map(record => ({ recordType, record })),
-  );
+  const writes = planMerge(database, backup).filter(({ outcome }) => outcome !== 'kept');
   database.runTransaction(() => {
     for (const { recordType, record } of writes) {
       const { id, createdAt, updatedAt } = record;

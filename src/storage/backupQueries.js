@@ -3,9 +3,9 @@ export function listRowIds(database, table) {
   return database.execute(`SELECT id FROM ${table} ORDER BY rowid`).map(row => row.id);
 }
 
-/** Returns the row's updated_at, or null when `table` has no row with this id. */
-export function getRowEditTime(database, table, id) {
-  return database.getRow(`SELECT updated_at FROM ${table} WHERE id = ?`, [id])?.updated_at ?? null;
+/** Returns `{ id, editTime }` for every row of `table`. */
+export function listRowEditTimes(database, table) {
+  return database.execute(`SELECT id, updated_at AS editTime FROM ${table}`);
 }
 
 export function deleteOlderDraft(database, id, editTime) {

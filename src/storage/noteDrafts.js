@@ -26,15 +26,13 @@ export function getNoteDraft(database, noteId) {
   );
 }
 
-/** Returns the later of the note's and its draft's updated_at, or null when neither exists. */
-export function getLatestNoteEditTime(database, noteId) {
-  return database.getRow(
-    `SELECT max(updated_at) AS editTime FROM (
-       SELECT updated_at FROM notes WHERE id = ?
-       UNION ALL SELECT updated_at FROM drafts WHERE id = ?
-     )`,
-    [noteId, DRAFT_ID_PREFIX + noteId],
-  ).editTime;
+/** Returns `{ id, editTime }` with the later of each note's and its draft's updated_at. */
+export function listLatestNoteEditTimes(database) {
+  return database.execute(
+    `SELECT id, max(updated_at) AS editTime FROM (
+       SELECT id, updated_at FROM notes UNION ALL SELECT id, updated_at FROM ${NOTE_DRAFTS}
+     ) GROUP BY id`,
+  );
 }
 
 export function saveNoteDraft(database, note, timestamps) {
