@@ -4,10 +4,12 @@ import { RECORD_TYPES } from './recordTypes';
 
 /** Reads synchronously, so no write can occur between two records. */
 export function createBackup({ database, settings }) {
-  const recordEntries = RECORD_TYPES.map(({ name, listIds, getRecord }) => [
-    name,
-    listIds(database).map(id => getRecord(database, id)),
-  ]);
+  const recordEntries = database.runReadTransaction(() =>
+    RECORD_TYPES.map(({ name, listIds, getRecord }) => [
+      name,
+      listIds(database).map(id => getRecord(database, id)),
+    ]),
+  );
   return {
     // format comes first so that a truncated file is still recognised as a backup.
     format: BACKUP_FORMAT,

@@ -47,6 +47,16 @@ export function createDatabase(connection) {
       return result;
     },
 
+    /** Runs many reads under one file lock. Outside a transaction each statement takes its own. */
+    runReadTransaction(operation) {
+      connection.execute('BEGIN');
+      try {
+        return operation();
+      } finally {
+        rollBackTransaction();
+      }
+    },
+
     getRevision: () => revision,
 
     subscribe(listener) {
