@@ -1,6 +1,6 @@
 import { normalizeSearchText, sanitizeText } from '../domain/text';
 import { getChallenge } from './challenges';
-import { deleteRecord, RECORD_COLUMNS, upsertRow } from './rows';
+import { countRows, deleteRecord, RECORD_COLUMNS, upsertRow } from './rows';
 import { buildSearchCondition } from './searchCondition';
 
 const SELECT_ROUNDS = `SELECT ${RECORD_COLUMNS}, challenge_id AS challengeId,
@@ -34,6 +34,10 @@ export function summarizeRoundsByChallenge(database, challengeIds) {
       { roundCount: row.round_count, habitIds: JSON.parse(row.habit_ids) },
     ]),
   );
+}
+
+export function countGameRounds(database) {
+  return countRows(database, 'game_rounds');
 }
 
 export function countChallengeRounds(database, challengeId) {

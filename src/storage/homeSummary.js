@@ -1,4 +1,5 @@
 import { SELF_ASSESSMENT_TOPIC_ID } from '../domain/sortTopicIds';
+import { countGameRounds } from './gameRounds';
 import { countNotesByHabit } from './notes';
 import { countRows } from './rows';
 import { getLatestSortSession } from './sortSessions';
@@ -7,7 +8,7 @@ export function getHomeSummary(database) {
   return {
     mapCount: countRows(database, 'maps'),
     noteCount: Object.values(countNotesByHabit(database)).reduce((sum, count) => sum + count, 0),
-    roundCount: countRows(database, 'game_rounds'),
+    roundCount: countGameRounds(database),
     selfAssessment: getLatestSortSession(database, SELF_ASSESSMENT_TOPIC_ID),
   };
 }

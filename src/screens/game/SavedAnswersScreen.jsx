@@ -1,28 +1,21 @@
-import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyScreen } from '../../components/EmptyScreen';
-import { EmptyState } from '../../components/EmptyState';
-import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useApp } from '../../context/AppContext';
-import { parseSearchTerms } from '../../domain/text';
-import { usePagedQuery } from '../../hooks/useQuery';
-import { listGameRounds } from '../../storage/gameRounds';
-import { AnswerRow } from './components/AnswerRow';
+import { useQuery } from '../../hooks/useQuery';
+import { countGameRounds } from '../../storage/gameRounds';
+import { AnswerList } from './components/AnswerList';
 
 export function SavedAnswersScreen({ navigation }) {
   const { t } = useTranslation();
-  const { habitTitlesById } = useApp().content;
+  const roundCount = useQuery(countGameRounds);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
-  const { rows: rounds, loadMore } = usePagedQuery(listGameRounds, { query, habitTitlesById });
-  const searchTerms = parseSearchTerms(query);
 
-  if (rounds.length === 0 && query === '') {
+  if (roundCount === 0) {
     return (
       <EmptyScreen
         screenTitle={t('game.savedAnswers.title')}
@@ -44,25 +37,7 @@ export function SavedAnswersScreen({ navigation }) {
           onChangeText={setSearchText}
         />
       </View>
-      <RecordList
-        data={rounds}
-        scrollResetKey={query}
-        onEndReached={loadMore}
-        ListEmptyComponent={
-          <EmptyState
-            icon={faMagnifyingGlass}
-            title={t('game.savedAnswers.noMatchTitle')}
-            message={t('game.savedAnswers.noMatchMessage')}
-          />
-        }
-        renderItem={({ item: round }) => (
-          <AnswerRow
-            round={round}
-            searchTerms={searchTerms}
-            onPress={() => navigation.navigate('Answer', { roundId: round.id })}
-          />
-        )}
-      />
+      <AnswerList query={query} />
     </Screen>
   );
 }
