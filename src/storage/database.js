@@ -70,6 +70,8 @@ export function openMigratedDatabase(services) {
   const database = createDatabase(services.openDatabase());
   // SQLite disables foreign keys on every new connection.
   database.execute('PRAGMA foreign_keys = ON');
+  // Android 12 and earlier give SQLite no directory for temporary files.
+  database.execute('PRAGMA temp_store = MEMORY');
   // SQLite reads a negative cache_size as KiB.
   database.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   migrateDatabase(database);
