@@ -7,7 +7,8 @@ async function openFirstCard(app) {
 }
 
 test('a fresh offline install shows 14 cards with images', async ({ app }) => {
-  await app.launch({ offline: 1 });
+  await app.launch({ fixture: null, offline: 1 });
+  await app.pressButton('Skip');
 
   await app.pressButton(/^Cards/);
 
