@@ -13,10 +13,18 @@ import { useLeaveGuard } from './useLeaveGuard';
  * - `draftId`: `<editor>:<recordId>`, or `<editor>:new`. Constant while the screen is mounted.
  * - `initialValue`: a JSON object, or a function that returns one. Read once.
  * - `getValidationMessage(value)`: why `value` cannot be saved, or null.
+ * - `getWarningMessage(value)`: what the leave dialog should say before a save, or null.
  * - `writeValue(value)`: stores `value` synchronously. Runs inside a transaction.
  * - `onSaved()`: runs after each committed save, including one from the leave dialog.
  */
-export function useEditor({ draftId, initialValue, getValidationMessage, writeValue, onSaved }) {
+export function useEditor({
+  draftId,
+  initialValue,
+  getValidationMessage,
+  getWarningMessage,
+  writeValue,
+  onSaved,
+}) {
   const { t } = useTranslation();
   const { database } = useApp();
   const { showDialog, showToast } = useOverlay();
@@ -92,7 +100,7 @@ export function useEditor({ draftId, initialValue, getValidationMessage, writeVa
     }
     const actionId = await showDialog({
       title: t('common.unsaved.title'),
-      message: validationMessage ?? t('common.unsaved.message'),
+      message: validationMessage ?? getWarningMessage?.(value) ?? t('common.unsaved.message'),
       actions: [
         { id: 'save', label: t('common.save'), disabled: validationMessage !== null },
         { id: 'discard', label: t('common.unsaved.discard'), variant: 'destructive' },

@@ -202,3 +202,12 @@ test('deleting the only map shows the empty state', async () => {
 
   expect(screen.getByText('No maps yet.')).toBeOnTheScreen();
 });
+
+test('the leave dialog also warns about a map with no links', async () => {
+  await openNewMap();
+  await fillField('Map title', 'Sleep');
+
+  await pressButton('Back');
+
+  expect(screen.getByText(/^This map has no links yet/)).toBeOnTheScreen();
+});

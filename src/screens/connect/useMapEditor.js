@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApp } from '../../context/AppContext';
 import { pushUndoEntry, undoEdit } from '../../domain/mapEdits';
 import { createCirclePositions } from '../../domain/mapGeometry';
@@ -9,6 +10,7 @@ import { describeMapProblem } from './mapText';
 
 /** Extends useEditor with the map's layout and undo. `habitIds` starts a new map. */
 export function useMapEditor({ mapId, habitIds }) {
+  const { t } = useTranslation();
   const { content, database } = useApp();
   const [undoStack, setUndoStack] = useState([]);
   const editor = useEditor({
@@ -16,6 +18,8 @@ export function useMapEditor({ mapId, habitIds }) {
     initialValue: () =>
       getMap(database, mapId) ?? { id: mapId, title: '', positions: [], links: [] },
     getValidationMessage: value => describeMapProblem(value, content.habitsById),
+    getWarningMessage: value =>
+      value.links.length === 0 ? t('connect.canvas.noLinksMessage') : null,
     writeValue: value => saveMap(database, value),
   });
   const { value: map, setValue } = editor;
