@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { areDistinct } from '../domain/collections';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES } from './backupFormat';
 import { preferencesSchema } from './preferences';
-import { areDistinct, timestampSchema } from './recordSchemas';
+import { timestampSchema } from './recordSchemas';
 import { RECORD_TYPES } from './recordTypes';
 
 const FORMAT_PROPERTY_PATTERN = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { FIELD_LIMITS } from '../constants/fieldLimits';
 import { CHALLENGE_CONTEXTS } from '../domain/challengeContexts';
+import { areDistinct } from '../domain/collections';
 import { HABIT_IDS } from '../domain/habitIds';
 import { isValidMap } from '../domain/mapValidation';
 import { validateNote } from '../domain/note';
@@ -17,10 +18,6 @@ export const timestampSchema = v.pipe(
   v.toDate(),
   v.transform(date => date.toISOString()),
 );
-
-export function areDistinct(values) {
-  return new Set(values).size === values.length;
-}
 
 function createTextSchema(limit) {
   return v.pipe(

@@ -1,6 +1,7 @@
 // scripts/buildContent.mjs also loads this module, so relative imports need their extension.
 import * as v from 'valibot';
 import { BUILT_IN_CONTEXTS } from '../domain/challengeContexts.js';
+import { areDistinct } from '../domain/collections.js';
 import { HABIT_IDS } from '../domain/habitIds.js';
 import { REMINDERS_TOPIC_ID, SELF_ASSESSMENT_TOPIC_ID } from '../domain/sortTopicIds.js';
 
@@ -98,7 +99,7 @@ const ideasSchema = createRecordListSchema({
   habitIds: v.pipe(
     v.array(v.picklist(HABIT_IDS)),
     v.nonEmpty(),
-    v.check(ids => new Set(ids).size === ids.length, 'Habit ids must be unique'),
+    v.check(areDistinct, 'Habit ids must be unique'),
   ),
   source: v.object({ name: textSchema, url: v.optional(httpsUrlSchema) }),
   publishedAt: calendarDateSchema,

@@ -1,4 +1,6 @@
+// scripts/buildContent.mjs also loads this module, so relative imports need their extension.
 import * as v from 'valibot';
+import { areDistinct } from '../domain/collections.js';
 
 export const MANIFEST_FILE_NAME = 'manifest.json';
 export const CONTENT_SCHEMA_VERSION = 1;
@@ -18,10 +20,7 @@ export const manifestSchema = v.object({
   files: v.pipe(
     v.array(fileSchema),
     v.maxLength(MAX_FILE_COUNT),
-    v.check(
-      files => new Set(files.map(file => file.name)).size === files.length,
-      'File names must be unique',
-    ),
+    v.check(files => areDistinct(files.map(file => file.name)), 'File names must be unique'),
   ),
 });
 

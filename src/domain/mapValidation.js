@@ -1,10 +1,7 @@
+import { areDistinct } from './collections';
 import { HABIT_IDS } from './habitIds';
 import { getCardBox, hasOverlappingCards, isBoxOnCanvas, MAP_CARD_COUNT } from './mapGeometry';
 import { getPairKey } from './mapLinks';
-
-function hasDuplicates(values) {
-  return new Set(values).size < values.length;
-}
 
 /** Checks a map's cards and links. The lengths of its title and labels are in FIELD_LIMITS. */
 export function isValidMap({ positions, links }) {
@@ -15,11 +12,11 @@ export function isValidMap({ positions, links }) {
   return (
     habitIds.length === MAP_CARD_COUNT &&
     habitIds.every(habitId => HABIT_IDS.includes(habitId)) &&
-    !hasDuplicates(habitIds) &&
+    areDistinct(habitIds) &&
     positions.map(getCardBox).every(isBoxOnCanvas) &&
     !hasOverlappingCards(positions) &&
     links.every(joinsTwoCards) &&
-    !hasDuplicates(links.map(getPairKey)) &&
-    !hasDuplicates(links.map(link => link.id))
+    areDistinct(links.map(getPairKey)) &&
+    areDistinct(links.map(link => link.id))
   );
 }

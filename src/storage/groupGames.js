@@ -1,5 +1,5 @@
 import { sanitizeText } from '../domain/text';
-import { deleteRecord, insertRow, RECORD_COLUMNS, upsertRow } from './rows';
+import { deleteRecord, groupChildRows, insertRow, RECORD_COLUMNS, upsertRow } from './rows';
 
 export function getGroupGame(database, id) {
   const row = database.getRow(
@@ -25,13 +25,12 @@ export function listGroupGames(database, { limit, offset }) {
      ORDER BY created_at DESC, rowid DESC LIMIT ? OFFSET ?`,
     [limit, offset],
   );
-  const teamsByGameId = new Map(games.map(game => [game.id, []]));
   const teamRows = database.execute(
-    `SELECT game_id AS gameId, name, habit_id AS habitId FROM group_game_teams
+    `SELECT game_id AS parentId, name, habit_id AS habitId FROM group_game_teams
      WHERE game_id IN (SELECT value FROM json_each(?)) ORDER BY team_index`,
     [JSON.stringify(games.map(game => game.id))],
   );
-  teamRows.forEach(({ gameId, ...team }) => teamsByGameId.get(gameId).push(team));
+  const teamsByGameId = groupChildRows(games, teamRows);
   return games.map(game => ({ ...game, teams: teamsByGameId.get(game.id) }));
 }
 

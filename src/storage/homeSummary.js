@@ -1,3 +1,4 @@
+import { sumCounts } from '../domain/collections';
 import { SELF_ASSESSMENT_TOPIC_ID } from '../domain/sortTopicIds';
 import { countGameRounds } from './gameRounds';
 import { countNotesByHabit } from './notes';
@@ -7,7 +8,7 @@ import { getLatestSortSession } from './sortSessions';
 export function getHomeSummary(database) {
   return {
     mapCount: countRows(database, 'maps'),
-    noteCount: Object.values(countNotesByHabit(database)).reduce((sum, count) => sum + count, 0),
+    noteCount: sumCounts(countNotesByHabit(database)),
     roundCount: countGameRounds(database),
     selfAssessment: getLatestSortSession(database, SELF_ASSESSMENT_TOPIC_ID),
   };

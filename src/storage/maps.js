@@ -1,28 +1,22 @@
 import { sanitizeText } from '../domain/text';
-import { deleteRecord, insertRow, RECORD_COLUMNS, upsertRow } from './rows';
+import { deleteRecord, groupChildRows, insertRow, RECORD_COLUMNS, upsertRow } from './rows';
 
 const DRAFT_ID_PREFIX = 'map:';
-
-function groupByMapId(mapRows, childRows) {
-  const childrenByMapId = new Map(mapRows.map(row => [row.id, []]));
-  childRows.forEach(({ mapId, ...child }) => childrenByMapId.get(mapId).push(child));
-  return childrenByMapId;
-}
 
 function attachCardsAndLinks(database, mapRows) {
   const parameters = [JSON.stringify(mapRows.map(row => row.id))];
   const cardRows = database.execute(
-    `SELECT map_id AS mapId, habit_id AS habitId, x, y
+    `SELECT map_id AS parentId, habit_id AS habitId, x, y
      FROM map_cards WHERE map_id IN (SELECT value FROM json_each(?)) ORDER BY card_index`,
     parameters,
   );
   const linkRows = database.execute(
-    `SELECT map_id AS mapId, id, from_habit_id AS fromHabitId, to_habit_id AS toHabitId, label
+    `SELECT map_id AS parentId, id, from_habit_id AS fromHabitId, to_habit_id AS toHabitId, label
      FROM map_links WHERE map_id IN (SELECT value FROM json_each(?)) ORDER BY link_index`,
     parameters,
   );
-  const positionsByMapId = groupByMapId(mapRows, cardRows);
-  const linksByMapId = groupByMapId(mapRows, linkRows);
+  const positionsByMapId = groupChildRows(mapRows, cardRows);
+  const linksByMapId = groupChildRows(mapRows, linkRows);
   return mapRows.map(row => ({
     ...row,
     positions: positionsByMapId.get(row.id),

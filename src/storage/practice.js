@@ -1,3 +1,4 @@
+import { sumCounts } from '../domain/collections';
 import { HABIT_IDS } from '../domain/habitIds';
 import { SELF_ASSESSMENT_TOPIC_ID } from '../domain/sortTopicIds';
 
@@ -36,10 +37,7 @@ export function countPracticeByKind(database, habitId) {
 /** Returns each habit's total record count, keyed by habit id. */
 export function countPracticeByHabit(database) {
   return Object.fromEntries(
-    HABIT_IDS.map(habitId => [
-      habitId,
-      Object.values(countPracticeByKind(database, habitId)).reduce((sum, count) => sum + count),
-    ]),
+    HABIT_IDS.map(habitId => [habitId, sumCounts(countPracticeByKind(database, habitId))]),
   );
 }
 

@@ -47,3 +47,10 @@ export function deleteRecord(database, table, id) {
 export function countRows(database, table) {
   return database.getRow(`SELECT count(*) AS rowCount FROM ${table}`).rowCount;
 }
+
+/** Returns a Map from each parent's id to its child rows, in order and without their `parentId`. */
+export function groupChildRows(parentRows, childRows) {
+  const childrenByParentId = new Map(parentRows.map(row => [row.id, []]));
+  childRows.forEach(({ parentId, ...child }) => childrenByParentId.get(parentId).push(child));
+  return childrenByParentId;
+}

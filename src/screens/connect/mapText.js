@@ -1,5 +1,6 @@
 import { FIELD_LIMITS } from '../../constants/fieldLimits';
 import { isWithinLimit, sanitizeText } from '../../domain/text';
+import { formatBulletSection } from '../../localization/formatBulletSection';
 import { t } from '../../localization/i18n';
 
 export function describePair({ fromHabitId, toHabitId }, habitsById) {
@@ -26,10 +27,6 @@ export function describeMapProblem({ title, links }, habitsById) {
   return null;
 }
 
-function formatSection(heading, items) {
-  return [heading, ...items.map(item => `• ${item}`)].join('\n');
-}
-
 export function buildMapSummary({ title, positions, links }, habitsById) {
   const habitItems = positions.map(({ habitId }) => habitsById[habitId].title);
   const linkItems = links.map(link => {
@@ -39,9 +36,9 @@ export function buildMapSummary({ title, positions, links }, habitsById) {
   });
   return [
     sanitizeText(title),
-    formatSection(t('connect.export.habitsHeading'), habitItems),
+    formatBulletSection(t('connect.export.habitsHeading'), habitItems),
     links.length > 0
-      ? formatSection(t('connect.export.linksHeading'), linkItems)
+      ? formatBulletSection(t('connect.export.linksHeading'), linkItems)
       : t('connect.link.emptyTitle'),
   ].join('\n\n');
 }

@@ -1,4 +1,5 @@
 import { groupHabitIdsByZone, ZONES } from '../../domain/sortPlacement';
+import { formatBulletSection } from '../../localization/formatBulletSection';
 import { formatFullDate } from '../../localization/formatDate';
 import { t } from '../../localization/i18n';
 
@@ -33,10 +34,10 @@ export function listSessionGroups(session) {
 
 export function formatSessionText(session, habitTitlesById) {
   const paragraphs = listSessionGroups(session).map(({ label, habitIds }) =>
-    [
+    formatBulletSection(
       t('sort.session.zoneHeading', { label, count: habitIds.length }),
-      ...habitIds.map(habitId => `• ${habitTitlesById[habitId]}`),
-    ].join('\n'),
+      habitIds.map(habitId => habitTitlesById[habitId]),
+    ),
   );
   return [`${session.topicTitle}\n${formatFullDate(session.updatedAt)}`, ...paragraphs].join(
     '\n\n',

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { HabitFilter } from '../../../components/HabitFilter';
 import { RecordList } from '../../../components/RecordList';
 import { useApp } from '../../../context/AppContext';
+import { sumCounts } from '../../../domain/collections';
 import { parseSearchTerms } from '../../../domain/text';
 import { usePagedQuery } from '../../../hooks/useQuery';
 import { listNotes } from '../../../storage/notes';
@@ -19,7 +20,7 @@ const MIN_NOTE_COUNT_FOR_FILTER = 20;
 
 /** Returns the habits that have notes, or none if the list needs no filter. */
 function getFilterHabits(habits, noteCountsByHabitId) {
-  const noteCount = Object.values(noteCountsByHabitId).reduce((sum, count) => sum + count, 0);
+  const noteCount = sumCounts(noteCountsByHabitId);
   const habitsWithNotes = habits.filter(habit => habit.id in noteCountsByHabitId);
   return noteCount >= MIN_NOTE_COUNT_FOR_FILTER && habitsWithNotes.length > 1
     ? habitsWithNotes

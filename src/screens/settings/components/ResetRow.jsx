@@ -13,7 +13,6 @@ export function ResetRow() {
   const { showDialog, showToast } = useOverlay();
   const saveBackup = useSaveBackup();
 
-  // The second dialog keeps a double tap on the row from reaching the button that deletes.
   async function confirmReset() {
     const backupChoice = await showDialog({
       title: t('settings.reset.title'),
